@@ -1,0 +1,29 @@
+import type { Vehicle } from '../services/types';
+import type { ColorName, Tone } from '../theme';
+
+export const OFFLINE_THRESHOLD_MS = 5 * 60 * 1000;
+
+export type VehicleStatus = Vehicle['status'];
+
+/** The status at serverTimeMs. A vehicle that stops reporting sends no update, so its age decides. */
+export function getVehicleStatus(
+  vehicle: Pick<Vehicle, 'status' | 'lastUpdate'>,
+  serverTimeMs: number,
+): VehicleStatus {
+  if (
+    vehicle.lastUpdate === null ||
+    serverTimeMs - Date.parse(vehicle.lastUpdate) > OFFLINE_THRESHOLD_MS
+  ) {
+    return 'offline';
+  }
+  return vehicle.status;
+}
+
+export const VEHICLE_STATUS_STYLES: Record<
+  VehicleStatus,
+  { label: string; tone: Tone; markerColor: ColorName }
+> = {
+  moving: { label: 'Moving', tone: 'positive', markerColor: 'markerMoving' },
+  idle: { label: 'Idle', tone: 'caution', markerColor: 'markerIdle' },
+  offline: { label: 'Offline', tone: 'neutral', markerColor: 'markerOffline' },
+};

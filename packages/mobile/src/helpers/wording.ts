@@ -1,0 +1,20 @@
+import type { Vehicle } from '../services/types';
+
+/** What each mode calls a vehicle. */
+export const VEHICLE_NOUNS = {
+  fleet: { singular: 'vehicle', plural: 'vehicles', title: 'Vehicle', pluralTitle: 'Vehicles' },
+  school: { singular: 'bus', plural: 'buses', title: 'Bus', pluralTitle: 'Buses' },
+} as const satisfies Record<Vehicle['mode'], Record<string, string>>;
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count}\u00A0${count === 1 ? singular : plural}`;
+}
+
+export function formatVehicleCount(count: number, mode: Vehicle['mode']): string {
+  return formatCount(count, VEHICLE_NOUNS[mode].singular, VEHICLE_NOUNS[mode].plural);
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
