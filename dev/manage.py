@@ -1,0 +1,9 @@
+"""Run a management command with the development settings."""
+
+import os
+
+from django.core.management import execute_from_command_line
+
+if __name__ == "__main__":
+    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "dev.demo.settings")
+    execute_from_command_line()
