@@ -1,0 +1,78 @@
+import type { Ref } from 'react';
+import { Text, View } from 'react-native';
+
+import type { MarkerHandle } from '../../platform/map/types';
+import { createThemedStyles, typography } from '../../theme';
+import { getLabelWidth, LABEL_HEIGHT, LABEL_OFFSET } from './markerSizes';
+import { MAP_LAYERS } from './layers';
+import { type Coordinate, toLatLng } from './projection';
+import { ViewMarker } from './ViewMarker';
+
+const PLACEMENTS = {
+  above: { anchor: { x: 0.5, y: 1 }, marginProperty: 'marginBottom' },
+  below: { anchor: { x: 0.5, y: 0 }, marginProperty: 'marginTop' },
+  right: { anchor: { x: 0, y: 0.5 }, marginProperty: 'marginLeft' },
+};
+
+interface LabelMarkerProps {
+  ref?: Ref<MarkerHandle>;
+  coordinate: Coordinate;
+  text: string;
+  placement: keyof typeof PLACEMENTS;
+  /** The distance in points from the coordinate to the label's nearest edge. */
+  offset?: number;
+  /** Hides the label but keeps it mounted, which leaves the map's native children unchanged. */
+  isHidden?: boolean;
+  onPress?: () => void;
+}
+
+export function LabelMarker({
+  ref,
+  coordinate,
+  text,
+  placement,
+  offset = LABEL_OFFSET,
+  isHidden = false,
+  onPress,
+}: LabelMarkerProps) {
+  const styles = useStyles();
+  const { anchor, marginProperty } = PLACEMENTS[placement];
+  const maxWidth = getLabelWidth(text);
+  const isBeside = placement === 'right';
+
+  return (
+    <ViewMarker
+      ref={ref}
+      coordinate={toLatLng(coordinate)}
+      anchor={anchor}
+      width={maxWidth + (isBeside ? offset : 0)}
+      height={LABEL_HEIGHT + (isBeside ? 0 : offset)}
+      appearanceKey={`${placement}:${text}`}
+      opacity={isHidden ? 0 : 1}
+      zIndex={MAP_LAYERS.label}
+      onPress={isHidden ? undefined : onPress}
+    >
+      <View
+        style={[styles.pill, isBeside && styles.beside, { maxWidth, [marginProperty]: offset }]}
+      >
+        <Text allowFontScaling={false} numberOfLines={1} style={styles.text}>
+          {text}
+        </Text>
+      </View>
+    </ViewMarker>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  pill: {
+    height: LABEL_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    borderRadius: LABEL_HEIGHT / 2,
+    borderWidth: 1,
+    borderColor: theme.colors.separator,
+    backgroundColor: theme.colors.surfaceFloating,
+  },
+  beside: { alignSelf: 'flex-start' },
+  text: { ...typography.caption, color: theme.colors.textPrimary },
+}));

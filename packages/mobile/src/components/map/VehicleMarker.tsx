@@ -1,0 +1,99 @@
+// A marker's rotation also turns its text, so the arrow and the label are separate markers.
+import { useCallback, useRef, useState } from 'react';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { VEHICLE_STATUS_STYLES } from '../../helpers/vehicleStatus';
+import type { MarkerHandle } from '../../platform/map/types';
+import type { Vehicle } from '../../services/types';
+import { useTheme } from '../../theme';
+import { LabelMarker } from './LabelMarker';
+import { MAP_LAYERS } from './layers';
+import { TOUCH_TARGET_SIZE, VEHICLE_DIAMETER } from './markerSizes';
+import { type Coordinate, toLatLng } from './projection';
+import { useGlide } from './useGlide';
+import { ViewMarker } from './ViewMarker';
+
+const CENTER = TOUCH_TARGET_SIZE / 2;
+const RING_WIDTH = 2;
+const NORTH_ARROW_PATH = `M${CENTER} ${CENTER - 7.5}l5.6 13.4-5.6-3.2-5.6 3.2z`;
+
+interface VehicleMarkerProps {
+  coordinate: Coordinate;
+  headingDeg: number;
+  status: Vehicle['status'];
+  accessibilityLabel: string;
+  label?: string;
+  isLabelHidden?: boolean;
+  isSelected?: boolean;
+  isAnimated?: boolean;
+  onPress?: () => void;
+}
+
+export function VehicleMarker({
+  coordinate,
+  headingDeg,
+  status,
+  accessibilityLabel,
+  label,
+  isLabelHidden,
+  isSelected = false,
+  isAnimated = true,
+  onPress,
+}: VehicleMarkerProps) {
+  const { colors } = useTheme();
+  const arrowRef = useRef<MarkerHandle>(null);
+  const labelRef = useRef<MarkerHandle>(null);
+  // Later positions are sent as commands. A changed prop would jump ahead of the glide.
+  const [initialCoordinate] = useState(coordinate);
+
+  const moveMarkers = useCallback((position: Coordinate) => {
+    arrowRef.current?.setCoordinates(toLatLng(position));
+    labelRef.current?.setCoordinates(toLatLng(position));
+  }, []);
+  useGlide(coordinate, isAnimated, moveMarkers);
+
+  return (
+    <>
+      <LabelMarker
+        ref={labelRef}
+        coordinate={initialCoordinate}
+        text={label ?? ''}
+        placement="below"
+        isHidden={label === undefined || isLabelHidden}
+        onPress={onPress}
+      />
+      <ViewMarker
+        ref={arrowRef}
+        coordinate={toLatLng(initialCoordinate)}
+        width={TOUCH_TARGET_SIZE}
+        height={TOUCH_TARGET_SIZE}
+        appearanceKey={`${status}:${isSelected}`}
+        flat
+        rotation={headingDeg}
+        zIndex={MAP_LAYERS.vehicle}
+        accessibilityLabel={accessibilityLabel}
+        onPress={onPress}
+      >
+        <Svg width={TOUCH_TARGET_SIZE} height={TOUCH_TARGET_SIZE}>
+          {isSelected && (
+            <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={colors.accent} opacity={0.24} />
+          )}
+          <Circle
+            cx={CENTER}
+            cy={CENTER}
+            r={(VEHICLE_DIAMETER - RING_WIDTH) / 2}
+            fill={colors[VEHICLE_STATUS_STYLES[status].markerColor]}
+            stroke={colors.markerOutline}
+            strokeWidth={RING_WIDTH}
+          />
+          <Path
+            d={NORTH_ARROW_PATH}
+            fill={colors.markerOutline}
+            stroke={colors.markerOutline}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </ViewMarker>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useCallback, useContext, useEffect, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { MarkerAnimatorContext, type PositionListener } from './MarkerAnimator';
+import { type Coordinate, getScreenDistance, STREET_ZOOM } from './projection';
+
+const MIN_GLIDE_MS = 500;
+/** Bounds how far a marker trails its vehicle when the tracker reports rarely. */
+const MAX_GLIDE_MS = 5000;
+/** About 2 km. A longer move is a relocation, and gliding would invent a path for it. */
+const MAX_GLIDE_POINTS_AT_STREET_ZOOM = 550;
+
+/**
+ * Call `onMove` with positions that lead to `target`. A glide lasts as long as the interval
+ * between the last two targets, so a vehicle that reports regularly moves without pauses.
+ */
+export function useGlide(target: Coordinate, isAnimated: boolean, onMove: PositionListener): void {
+  const animator = useContext(MarkerAnimatorContext);
+  const isMotionReduced = useReducedMotion();
+  const positionRef = useRef(target);
+  const targetChangedAtRef = useRef(0);
+  const { lat, lng } = target;
+
+  const moveTo = useCallback(
+    (position: Coordinate) => {
+      positionRef.current = position;
+      onMove(position);
+    },
+    [onMove],
+  );
+
+  useEffect(() => {
+    const intervalMs = Date.now() - targetChangedAtRef.current;
+    targetChangedAtRef.current = Date.now();
+    const distance = getScreenDistance(positionRef.current, { lat, lng }, STREET_ZOOM);
+    if (distance === 0) {
+      return;
+    }
+    if (!isAnimated || isMotionReduced || distance > MAX_GLIDE_POINTS_AT_STREET_ZOOM) {
+      moveTo({ lat, lng });
+      return;
+    }
+    const durationMs = Math.max(MIN_GLIDE_MS, Math.min(MAX_GLIDE_MS, intervalMs));
+    animator.startGlide(moveTo, positionRef.current, { lat, lng }, durationMs);
+    return () => {
+      animator.stopGlide(moveTo);
+    };
+  }, [animator, isAnimated, isMotionReduced, lat, lng, moveTo]);
+}
