@@ -1,0 +1,1286 @@
+openapi: 3.0.3
+info:
+  title: Waybell API
+  version: 1.0.0
+paths:
+  /alerts:
+    get:
+      operationId: alerts_list
+      description: Alerts raised in a range of at most 90 days, in the organization's
+        time zone.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first date. The default makes the range 7 days.
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: sort
+        schema:
+          type: string
+          enum:
+          - newest
+          - oldest
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 7f537da763d25c2c
+          enum:
+          - acknowledged
+          - open
+          - resolved
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last date, at most 89 days after from. The default is today.
+      tags:
+      - alerts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlertList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /alerts/{id}:
+    get:
+      operationId: alerts_retrieve
+      description: One alert. Repeating its status changes nothing, and a backward
+        move returns 409.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: alerts_partial_update
+      description: One alert. Repeating its status changes nothing, and a backward
+        move returns 409.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAlertStatusRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /alerts/summary:
+    get:
+      operationId: alerts_summary_retrieve
+      description: Open alerts of any date.
+      tags:
+      - alerts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/login:
+    post:
+      operationId: auth_login_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/logout:
+    post:
+      operationId: auth_logout_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: 'Report each service. The status is 503 only without the database:
+        ingest and reads need nothing else.'
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/photo:
+    get:
+      operationId: me_photo_retrieve
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: me_photo_create
+      tags:
+      - me
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /org:
+    get:
+      operationId: org_retrieve
+      description: Base of every view of an organization's records. The organization's
+        time zone is current during the request.
+      tags:
+      - org
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organization'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: org_partial_update
+      description: Base of every view of an organization's records. The organization's
+        time zone is current during the request.
+      tags:
+      - org
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrganizationUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organization'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orgs:
+    get:
+      operationId: orgs_list
+      tags:
+      - orgs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Organization'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /routes:
+    get:
+      operationId: listRoutes
+      description: Base of every view of an organization's records. The organization's
+        time zone is current during the request.
+      tags:
+      - routes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Route'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /schedules:
+    get:
+      operationId: listSchedules
+      description: Base of every view of an organization's records. The organization's
+        time zone is current during the request.
+      parameters:
+      - in: query
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schedules
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites:
+    get:
+      operationId: listSites
+      description: Base of every view of an organization's records. The organization's
+        time zone is current during the request.
+      tags:
+      - sites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stops:
+    get:
+      operationId: listStops
+      description: Base of every view of an organization's records. The organization's
+        time zone is current during the request.
+      tags:
+      - stops
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Stop'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vehicles:
+    get:
+      operationId: listVehicles
+      description: Base of every view of an organization's records. The organization's
+        time zone is current during the request.
+      tags:
+      - vehicles
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    Alert:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        category:
+          enum:
+          - vehicle
+          - user
+          - expiry
+          type: string
+          x-spec-enum-id: 41543e3949c1d554
+        type:
+          enum:
+          - sos
+          - student_not_alighted
+          - overspeed
+          - signal_lost
+          - off_route
+          - running_late
+          - trip_not_started
+          - login_locked
+          - document_expiry
+          type: string
+          x-spec-enum-id: e9669c88d52d2560
+        isUrgent:
+          type: boolean
+        isBackfilled:
+          type: boolean
+          description: Found in positions that arrived late. Do not notify.
+        message:
+          type: string
+        details:
+          $ref: '#/components/schemas/AlertDetails'
+        vehicleId:
+          type: string
+          format: uuid
+          nullable: true
+        vehicleLabel:
+          type: string
+          nullable: true
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+        routeName:
+          type: string
+          nullable: true
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        userRef:
+          type: string
+          nullable: true
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        occurredAt:
+          type: string
+          format: date-time
+          description: When the condition began.
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the condition ended.
+        escalatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          enum:
+          - open
+          - acknowledged
+          - resolved
+          type: string
+          x-spec-enum-id: 7f537da763d25c2c
+        actedBy:
+          type: string
+          format: uuid
+          nullable: true
+        actedAt:
+          type: string
+          format: date-time
+          nullable: true
+        acknowledgedBy:
+          type: string
+          format: uuid
+          nullable: true
+        acknowledgedByName:
+          type: string
+          nullable: true
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolvedByName:
+          type: string
+          nullable: true
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - acknowledgedAt
+      - acknowledgedBy
+      - acknowledgedByName
+      - actedAt
+      - actedBy
+      - category
+      - createdAt
+      - details
+      - endedAt
+      - escalatedAt
+      - id
+      - isBackfilled
+      - isUrgent
+      - lat
+      - lng
+      - message
+      - occurredAt
+      - orgId
+      - resolvedAt
+      - resolvedBy
+      - resolvedByName
+      - routeId
+      - routeName
+      - status
+      - tripId
+      - type
+      - userRef
+      - vehicleId
+      - vehicleLabel
+      - version
+    AlertDetails:
+      type: object
+      description: Measured values. Each alert type has only its own.
+      properties:
+        speedKmh:
+          type: integer
+          description: 'overspeed: the highest speed.'
+        limitKmh:
+          type: integer
+        distanceMeters:
+          type: integer
+          description: 'off_route: the greatest distance.'
+        delaySeconds:
+          type: integer
+          description: 'running_late: the greatest delay.'
+        signalCount:
+          type: integer
+          description: 'sos: the number of alarms received.'
+        vehicleCount:
+          type: integer
+          description: 'signal_lost: set if it stands for the fleet.'
+        runName:
+          type: string
+        studentRefs:
+          type: array
+          items:
+            type: string
+        laterScannedStudentRefs:
+          type: array
+          items:
+            type: string
+          description: Those of studentRefs whose scan arrived since.
+        failedAttemptCount:
+          type: integer
+        documentName:
+          type: string
+        expiresOn:
+          type: string
+          format: date
+    AlertSummary:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        openCount:
+          type: integer
+        oldestOpenAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - oldestOpenAt
+      - openCount
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - detail
+    Health:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        database:
+          type: boolean
+        redis:
+          type: boolean
+        worker:
+          type: boolean
+      required:
+      - database
+      - redis
+      - worker
+    LoginRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - email
+      - password
+    Me:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        activeOrgId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+          nullable: true
+          readOnly: true
+        photoUrl:
+          type: string
+          nullable: true
+          description: Requires the bearer token. Each upload has a new URL, so image
+            caches never show a replaced photo.
+          readOnly: true
+        role:
+          enum:
+          - admin
+          - member
+          - null
+          type: string
+          x-spec-enum-id: 13f41d897b84c2c5
+          nullable: true
+        pushToken:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - activeOrgId
+      - email
+      - id
+      - name
+      - orgIds
+      - phone
+      - photoUrl
+      - pushToken
+      - role
+    Organization:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        contactPhone:
+          type: string
+          nullable: true
+          readOnly: true
+        logoText:
+          type: string
+        modes:
+          type: array
+          items:
+            enum:
+            - fleet
+            - school
+            type: string
+            x-spec-enum-id: 699d6ef3b66b78f7
+        timeZone:
+          type: string
+        utcOffsetMinutes:
+          type: integer
+          readOnly: true
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          x-spec-enum-id: 13f41d897b84c2c5
+      required:
+      - contactPhone
+      - id
+      - logoText
+      - modes
+      - name
+      - role
+      - timeZone
+      - utcOffsetMinutes
+    PaginatedAlertList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        next:
+          type: string
+          nullable: true
+    PatchedAlertStatusRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - open
+          - acknowledged
+          - resolved
+          type: string
+          x-spec-enum-id: 7f537da763d25c2c
+    PatchedMeUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        phone:
+          type: string
+          nullable: true
+        activeOrgId:
+          type: string
+          format: uuid
+        pushToken:
+          type: string
+          nullable: true
+          maxLength: 255
+    PatchedOrganizationUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        contactPhone:
+          type: string
+          nullable: true
+        logoText:
+          type: string
+          nullable: true
+          maxLength: 4
+    PhotoUploadRequest:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+      required:
+      - photo
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+      required:
+      - refreshToken
+    Route:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        shortName:
+          type: string
+        color:
+          type: string
+          description: '#RRGGBB'
+        mode:
+          enum:
+          - fleet
+          - school
+          type: string
+          x-spec-enum-id: 699d6ef3b66b78f7
+        stopIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        polyline:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 2
+            minItems: 2
+          description: '[lat, lng] pairs.'
+        runCount:
+          type: integer
+      required:
+      - color
+      - id
+      - mode
+      - name
+      - orgId
+      - polyline
+      - runCount
+      - shortName
+      - stopIds
+    Schedule:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        routeId:
+          type: string
+          format: uuid
+        stopId:
+          type: string
+          format: uuid
+        plannedTime:
+          type: string
+          description: HH:mm in the organization's time zone.
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: The run's service days, from 0 = Sunday.
+        runId:
+          type: string
+          format: uuid
+        stopIndex:
+          type: integer
+        runName:
+          type: string
+        vehicleId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - days
+      - id
+      - plannedTime
+      - routeId
+      - runId
+      - runName
+      - stopId
+      - stopIndex
+      - vehicleId
+    Site:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        vehicleIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - address
+      - id
+      - lat
+      - lng
+      - name
+      - orgId
+      - vehicleIds
+    Stop:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        kind:
+          enum:
+          - school
+          - depot
+          - pickup
+          - other
+          type: string
+          x-spec-enum-id: ed083c3d8cd9b498
+        routeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - id
+      - kind
+      - lat
+      - lng
+      - name
+      - orgId
+      - routeIds
+    TokenPair:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        sessionToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - refreshToken
+      - sessionToken
+    Vehicle:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        plate:
+          type: string
+        label:
+          type: string
+        mode:
+          enum:
+          - fleet
+          - school
+          type: string
+          x-spec-enum-id: 699d6ef3b66b78f7
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The route of the current trip, else of the next run, else the
+            first assigned route.
+        routeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - moving
+          - idle
+          - offline
+          type: string
+          x-spec-enum-id: 931b42d0a11a1666
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        headingDeg:
+          type: integer
+          maximum: 359
+          minimum: 0
+        speedKmh:
+          type: number
+          format: double
+          minimum: 0
+        lastUpdate:
+          type: string
+          format: date-time
+          nullable: true
+        stoppedSince:
+          type: string
+          format: date-time
+          nullable: true
+        currentTripId:
+          type: string
+          format: uuid
+          nullable: true
+        driverName:
+          type: string
+          nullable: true
+        driverPhone:
+          type: string
+          nullable: true
+        version:
+          type: integer
+          description: Discard a record with a lower version. status, routeId and
+            routeIds can change within a version.
+      required:
+      - currentTripId
+      - driverName
+      - driverPhone
+      - headingDeg
+      - id
+      - label
+      - lastUpdate
+      - lat
+      - lng
+      - mode
+      - orgId
+      - plate
+      - routeId
+      - routeIds
+      - siteId
+      - speedKmh
+      - status
+      - stoppedSince
+      - version
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

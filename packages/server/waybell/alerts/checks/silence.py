@@ -1,0 +1,114 @@
+"""signal_lost, and the outage rule that it shares with trip_not_started.
+
+When most of a fleet falls silent together, the cause is the feed or the server. One alert then
+replaces the alerts for single vehicles and runs.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import NamedTuple
+
+from django.db.models import F, Max
+
+from waybell.alerts import drafts
+from waybell.alerts.checks.context import CheckContext
+from waybell.alerts.checks.runs import find_unstarted_runs, raise_trip_not_started_alerts
+from waybell.alerts.models import Alert, AlertType
+from waybell.alerts.services import end_alerts, raise_alerts
+from waybell.fleet.models import VehicleState
+from waybell.fleet.models.live import MIN_MOVING_SPEED_KMH
+from waybell.trips.models import Trip
+
+# Fewer silent vehicles or unstarted runs than this are reported one by one.
+MIN_OUTAGE_SIZE = 4
+
+
+class Silence(NamedTuple):
+    """Vehicles on a trip, without those whose silence already has an alert."""
+
+    on_trip_count: int
+    # Silent for half the timeout. Trackers report at different moments, so in an outage the
+    # first reaches the timeout before the others.
+    quiet: list[Alert]
+    lost: list[Alert]
+
+    @property
+    def is_fleet_wide(self) -> bool:
+        return len(self.quiet) >= MIN_OUTAGE_SIZE and len(self.quiet) * 2 > self.on_trip_count
+
+
+def check_silence(context: CheckContext) -> None:
+    end_signal_lost_alerts(context)
+    timeout = timedelta(minutes=context.settings.signal_lost_minutes)
+    silence = measure_silence(context, timeout)
+    unstarted_runs = find_unstarted_runs(context)
+    states = VehicleState.objects.filter(organization_id=context.organization_id)
+    last_update = states.aggregate(value=Max("last_update"))["value"]
+    is_feed_silent = last_update is None or context.now - last_update > timeout
+
+    ongoing_alerts = context.get_ongoing_alerts(AlertType.SIGNAL_LOST)
+    if outage_alert := ongoing_alerts.filter(details__has_key="vehicle_count").first():
+        context.state.feed_down_at = context.now
+        if not is_feed_silent and not silence.is_fleet_wide:
+            end_alerts(alerts=[outage_alert], ended_at=context.now)
+    elif silence.lost and silence.is_fleet_wide:
+        silent_since = max(draft.occurred_at for draft in silence.quiet)
+        raise_outage_alert(context, silent_since, len(silence.quiet))
+    elif is_feed_silent and len(unstarted_runs) >= MIN_OUTAGE_SIZE:
+        raise_outage_alert(context, unstarted_runs[0].start_at, states.count())
+    else:
+        raise_alerts(drafts=silence.lost, now=context.now)
+        raise_trip_not_started_alerts(context, unstarted_runs)
+
+
+def measure_silence(context: CheckContext, timeout: timedelta) -> Silence:
+    on_trip = VehicleState.objects.filter(organization_id=context.organization_id, current_trip_id__isnull=False)
+    quiet_states = on_trip.filter(last_update__lt=context.now - timeout / 2)
+    quiet = build_signal_lost_drafts(list(quiet_states.select_related("vehicle")))
+    reported_keys = set(
+        context.get_alerts(AlertType.SIGNAL_LOST)
+        .filter(episode_key__in=[draft.episode_key for draft in quiet])
+        .values_list("episode_key", flat=True)
+    )
+    quiet = [draft for draft in quiet if draft.episode_key not in reported_keys]
+    lost = [draft for draft in quiet if context.now - max(draft.occurred_at, context.monitored_since) > timeout]
+    return Silence(on_trip.count() - len(reported_keys), quiet, lost)
+
+
+def build_signal_lost_drafts(states: Sequence[VehicleState]) -> list[Alert]:
+    trips = Trip.objects.only("route_id", "route_name").in_bulk([state.current_trip_id for state in states])
+    signal_lost_drafts = []
+    for state in states:
+        trip = trips.get(state.current_trip_id)
+        if trip is None or state.last_update is None:
+            continue
+        # Phone trackers stop reporting once parked, which is how a trip without a route ends.
+        if trip.route_id is None and state.speed_kmh < MIN_MOVING_SPEED_KMH:
+            continue
+        incident = drafts.Incident(
+            state.vehicle,
+            state.last_update,
+            state.lat,
+            state.lng,
+            route_id=trip.route_id,
+            route_name=trip.route_name,
+            trip_id=trip.id,
+        )
+        signal_lost_drafts.append(drafts.build_signal_lost_draft(incident))
+    return signal_lost_drafts
+
+
+def raise_outage_alert(context: CheckContext, occurred_at: datetime, vehicle_count: int) -> None:
+    context.state.feed_down_at = context.now
+    draft = drafts.build_feed_outage_draft(
+        organization_id=context.organization_id,
+        occurred_at=occurred_at,
+        vehicle_count=vehicle_count,
+    )
+    raise_alerts(drafts=[draft], now=context.now)
+
+
+def end_signal_lost_alerts(context: CheckContext) -> None:
+    """End the alerts of vehicles that report again."""
+    alerts = context.get_ongoing_alerts(AlertType.SIGNAL_LOST).filter(vehicle__state__last_update__gt=F("occurred_at"))
+    end_alerts(alerts=alerts, ended_at=context.now)
