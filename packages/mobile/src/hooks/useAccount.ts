@@ -1,0 +1,5 @@
+import { AccountContext, useRequiredContext } from '../context/contexts';
+
+export function useAccount() {
+  return useRequiredContext(AccountContext);
+}

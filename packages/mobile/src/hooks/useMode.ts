@@ -1,0 +1,5 @@
+import { ModeContext, useRequiredContext } from '../context/contexts';
+
+export function useMode() {
+  return useRequiredContext(ModeContext);
+}

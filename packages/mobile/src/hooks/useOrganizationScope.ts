@@ -1,0 +1,5 @@
+import { OrganizationScopeContext, useRequiredContext } from '../context/contexts';
+
+export function useOrganizationScope() {
+  return useRequiredContext(OrganizationScopeContext);
+}

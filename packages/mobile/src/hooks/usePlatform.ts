@@ -1,0 +1,5 @@
+import { PlatformContext, useRequiredContext } from '../context/contexts';
+
+export function usePlatform() {
+  return useRequiredContext(PlatformContext);
+}

@@ -1,0 +1,5 @@
+import { SessionManagerContext, useRequiredContext } from '../context/contexts';
+
+export function useSessionManager() {
+  return useRequiredContext(SessionManagerContext);
+}

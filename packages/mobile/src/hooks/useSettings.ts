@@ -1,0 +1,5 @@
+import { SettingsContext, useRequiredContext } from '../context/contexts';
+
+export function useSettings() {
+  return useRequiredContext(SettingsContext);
+}

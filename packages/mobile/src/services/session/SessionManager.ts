@@ -1,0 +1,232 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+
+import type { Platform } from '../../platform/Platform';
+import type { Tokens } from '../../platform/tokenStore/types';
+import { type ApiClient, createApiClient } from '../api/apiClient';
+import { readData } from '../api/readData';
+import { reportStorageError } from '../jsonStorage';
+import { OrganizationScope } from '../OrganizationScope';
+import { serverClock } from '../serverClock';
+import { type Account, fetchAccount, findOrganization } from './account';
+import { Authenticator, type SessionEndReason } from './Authenticator';
+import type { Session } from './Session';
+import {
+  eraseAllUserData,
+  eraseInaccessibleData,
+  eraseSessionAndCaches,
+  loadSession,
+  saveSession,
+} from './sessionStorage';
+
+/** Moves the app between the states of `Session`, and stores or erases its data on the way. */
+export class SessionManager {
+  readonly store = createStore<Session>(() => ({ status: 'restoring' }));
+
+  private authenticator: Authenticator | null = null;
+  /** Increases with every change of session, so that the result of slower, earlier work is dropped. */
+  private revision = 0;
+
+  constructor(private readonly platform: Platform) {}
+
+  /** Restores the stored session without the network. Returns the function that stops it. */
+  start(): () => void {
+    void this.restoreSession();
+    const unsubscribeFromClock = serverClock.subscribe(() => {
+      this.storeSession();
+    });
+    return () => {
+      unsubscribeFromClock();
+      this.authenticator = null;
+      this.setSession({ status: 'restoring' });
+    };
+  }
+
+  async signIn(email: string, password: string): Promise<void> {
+    const { config, storage, tokenStore } = this.platform;
+    const tokens = await readData(
+      createApiClient(config.serverUrl).POST('/auth/login', { body: { email, password } }),
+    );
+    const authenticator = this.createAuthenticator(tokens);
+    const account = await fetchAccount(this.createAccountApi(authenticator));
+    await eraseInaccessibleData(storage, account);
+    await tokenStore.saveTokens(tokens);
+    this.authenticator = authenticator;
+
+    const [firstOrganization, ...otherOrganizations] = account.organizations;
+    if (firstOrganization && otherOrganizations.length === 0) {
+      await this.openOrganization(authenticator, account, firstOrganization.id);
+    } else {
+      this.setSession({ status: 'choosingOrganization', account });
+    }
+  }
+
+  async selectOrganization(organizationId: string): Promise<void> {
+    const { authenticator } = this;
+    const account = this.getAccount();
+    if (authenticator && account) {
+      await this.openOrganization(authenticator, account, organizationId);
+      // Every request names its organization, so the switch also works while this call fails.
+      await this.createAccountApi(authenticator)
+        .PATCH('/me', { body: { activeOrgId: organizationId } })
+        .catch(() => undefined);
+    }
+  }
+
+  /** Erases the phone first, so that signing out works offline and does not wait for the server. */
+  async signOut(): Promise<void> {
+    const { authenticator } = this;
+    await this.endSession({ status: 'signedOut' }, eraseAllUserData);
+    if (authenticator) {
+      await this.createAccountApi(authenticator)
+        .PATCH('/me', { body: { pushToken: null } })
+        .catch(() => undefined);
+      await authenticator.revokeRefreshToken().catch(() => undefined);
+    }
+  }
+
+  /** Refetches the user and the memberships. A failure keeps the known ones. */
+  async refreshAccount(): Promise<void> {
+    const { authenticator, revision } = this;
+    const account =
+      authenticator && (await fetchAccount(this.createAccountApi(authenticator)).catch(() => null));
+    if (account && revision === this.revision) {
+      this.updateAccount(() => account);
+    }
+  }
+
+  updateAccount(update: (account: Account) => Account): void {
+    const session = this.store.getState();
+    if (!('account' in session)) {
+      return;
+    }
+    const account = replaceEqualDeep(session.account, update(session.account));
+    if (account === session.account) {
+      return;
+    }
+    if (session.status === 'signedIn' && !findOrganization(account, session.scope.organizationId)) {
+      const removedOrganization = findOrganization(session.account, session.scope.organizationId);
+      this.setSession({ status: 'choosingOrganization', account, removedOrganization });
+    } else {
+      this.setSession({ ...session, account });
+    }
+    void eraseInaccessibleData(this.platform.storage, account);
+  }
+
+  private async restoreSession(): Promise<void> {
+    const { storage, tokenStore } = this.platform;
+    const { revision } = this;
+    const stored = await loadSession(storage);
+    // Tokens without a stored session are left over from a previous install, and are reset below.
+    const tokens = stored && (await tokenStore.loadTokens().catch(reportStorageError));
+    if (revision !== this.revision) {
+      return;
+    }
+    if (!stored || !tokens) {
+      await this.endSession({ status: 'signedOut' }, eraseSessionAndCaches);
+      return;
+    }
+
+    serverClock.setState({ offsetMs: stored.clockOffsetMs });
+    this.authenticator = this.createAuthenticator(tokens);
+    if (stored.organizationId === null) {
+      this.setSession({ status: 'choosingOrganization', account: stored.account });
+    } else {
+      await this.openOrganization(this.authenticator, stored.account, stored.organizationId);
+    }
+  }
+
+  private async openOrganization(
+    authenticator: Authenticator,
+    account: Account,
+    organizationId: string,
+  ): Promise<void> {
+    const revision = ++this.revision;
+    const scope = new OrganizationScope({
+      platform: this.platform,
+      authenticator,
+      userId: account.me.id,
+      organizationId,
+      refreshAccount: () => this.refreshAccount(),
+      onAccessRemoved: () => {
+        this.removeOrganization(organizationId);
+      },
+    });
+    await scope.restoreCache();
+    if (revision === this.revision) {
+      scope.startSync();
+      this.setSession({ status: 'signedIn', account, scope });
+    } else {
+      scope.close();
+    }
+  }
+
+  private removeOrganization(organizationId: string): void {
+    this.updateAccount(account => ({
+      ...account,
+      organizations: account.organizations.filter(({ id }) => id !== organizationId),
+    }));
+  }
+
+  private createAuthenticator(tokens: Tokens): Authenticator {
+    const authenticator: Authenticator = new Authenticator({
+      serverUrl: this.platform.config.serverUrl,
+      tokens,
+      onTokensChange: newTokens => {
+        if (authenticator === this.authenticator) {
+          this.platform.tokenStore.saveTokens(newTokens).catch(reportStorageError);
+        }
+      },
+      onSessionEnd: reason => {
+        if (authenticator === this.authenticator) {
+          void this.handleSessionEnd(reason);
+        }
+      },
+    });
+    return authenticator;
+  }
+
+  private createAccountApi(authenticator: Authenticator): ApiClient {
+    return createApiClient(this.platform.config.serverUrl, authenticator.authorize);
+  }
+
+  private handleSessionEnd(reason: SessionEndReason): Promise<void> {
+    return this.endSession(
+      { status: 'signedOut', reason, email: this.getAccount()?.me.email },
+      reason === 'expired' ? eraseSessionAndCaches : eraseAllUserData,
+    );
+  }
+
+  private async endSession(session: Session, eraseData: typeof eraseAllUserData): Promise<void> {
+    const { storage, tokenStore } = this.platform;
+    this.authenticator = null;
+    this.setSession(session);
+    await Promise.all([eraseData(storage), tokenStore.clearTokens().catch(reportStorageError)]);
+  }
+
+  private getAccount(): Account | undefined {
+    const session = this.store.getState();
+    return 'account' in session ? session.account : undefined;
+  }
+
+  private setSession(session: Session): void {
+    const previousScope = this.store.getState().scope;
+    this.revision += 1;
+    this.store.setState(session, true);
+    if (previousScope !== session.scope) {
+      previousScope?.close();
+    }
+    this.storeSession();
+  }
+
+  private storeSession(): void {
+    const account = this.getAccount();
+    if (account) {
+      void saveSession(this.platform.storage, {
+        account,
+        organizationId: this.store.getState().scope?.organizationId ?? null,
+        clockOffsetMs: serverClock.getState().offsetMs,
+      });
+    }
+  }
+}
