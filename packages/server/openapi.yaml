@@ -149,6 +149,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /attendance:
+    get:
+      operationId: listAttendance
+      description: List the scans of one trip, or of one student on one date, oldest
+        first.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: The date to search for studentRef. The default is today.
+      - in: query
+        name: studentRef
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        description: The whole reference, in any letter case.
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - attendance
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Attendance'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/login:
     post:
       operationId: auth_login_create
@@ -514,6 +557,114 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /stops/{id}/arrivals:
+    get:
+      operationId: listStopArrivals
+      description: List today's recent and remaining arrivals at a stop, in time order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stops
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StopArrival'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips:
+    get:
+      operationId: listTrips
+      description: List trips, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: state
+        schema:
+          type: array
+          items:
+            enum:
+            - active
+            - completed
+            - cancelled
+            type: string
+            x-spec-enum-id: 03f581a814a5059a
+      - in: query
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - trips
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTripSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}:
+    get:
+      operationId: getTrip
+      description: Return a trip with its stop times, arrival estimates and trace.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /vehicles:
     get:
       operationId: listVehicles
@@ -531,6 +682,37 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vehicles/{id}/runs:
+    get:
+      operationId: listVehicleRuns
+      description: List a vehicle's runs of today, and its next run if none of them
+        is upcoming.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/VehicleRun'
           description: ''
         default:
           description: Error
@@ -754,6 +936,59 @@ components:
       required:
       - oldestOpenAt
       - openCount
+    Attendance:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        vehicleId:
+          type: string
+          format: uuid
+          nullable: true
+        vehicleLabel:
+          type: string
+        stopId:
+          type: string
+          format: uuid
+          nullable: true
+        stopIndex:
+          type: integer
+          nullable: true
+        stopName:
+          type: string
+          nullable: true
+        studentRef:
+          type: string
+        event:
+          enum:
+          - boarded
+          - alighted
+          type: string
+          x-spec-enum-id: 5538d07332899d80
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - event
+      - id
+      - stopId
+      - stopIndex
+      - stopName
+      - studentRef
+      - tripId
+      - vehicleId
+      - vehicleLabel
     Error:
       type: object
       properties:
@@ -919,6 +1154,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedTripSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripSummary'
+        next:
+          type: string
+          nullable: true
     PatchedAlertStatusRequest:
       type: object
       properties:
@@ -1020,6 +1268,9 @@ components:
           description: '[lat, lng] pairs.'
         runCount:
           type: integer
+        scansBoardingOnly:
+          type: boolean
+          description: Whether students scan only when they board.
       required:
       - color
       - id
@@ -1028,6 +1279,7 @@ components:
       - orgId
       - polyline
       - runCount
+      - scansBoardingOnly
       - shortName
       - stopIds
     Schedule:
@@ -1160,6 +1412,122 @@ components:
       - name
       - orgId
       - routeIds
+    StopArrival:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        routeId:
+          type: string
+          format: uuid
+        runId:
+          type: string
+          format: uuid
+          nullable: true
+        runName:
+          type: string
+          nullable: true
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        vehicleId:
+          type: string
+          format: uuid
+          nullable: true
+        stopIndex:
+          type: integer
+        state:
+          enum:
+          - arriving
+          - passed
+          - skipped
+          - scheduled
+          - cancelled
+          type: string
+          x-spec-enum-id: a3bfc8033cdd4f61
+        plannedAt:
+          type: string
+          format: date-time
+          nullable: true
+        estimatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        actualAt:
+          type: string
+          format: date-time
+          nullable: true
+        delaySeconds:
+          type: integer
+          nullable: true
+      required:
+      - actualAt
+      - delaySeconds
+      - estimatedAt
+      - plannedAt
+      - routeId
+      - runId
+      - runName
+      - state
+      - stopIndex
+      - tripId
+      - vehicleId
+    StopEvent:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        stopId:
+          type: string
+          format: uuid
+          nullable: true
+        stopIndex:
+          type: integer
+        stopName:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        plannedAt:
+          type: string
+          format: date-time
+          nullable: true
+        actualAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The departure time at the first stop.
+        estimatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        state:
+          enum:
+          - pending
+          - visited
+          - skipped
+          type: string
+          x-spec-enum-id: aeb11fa399475b77
+      required:
+      - actualAt
+      - estimatedAt
+      - lat
+      - lng
+      - plannedAt
+      - state
+      - stopId
+      - stopIndex
+      - stopName
     TokenPair:
       type: object
       description: |-
@@ -1175,6 +1543,190 @@ components:
       required:
       - refreshToken
       - sessionToken
+    Trip:
+      type: object
+      description: A trip with its stops and trace.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        vehicleId:
+          type: string
+          format: uuid
+          nullable: true
+        state:
+          enum:
+          - active
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 03f581a814a5059a
+        nextStopId:
+          type: string
+          format: uuid
+          nullable: true
+        nextStopIndex:
+          type: integer
+          nullable: true
+        etaNextStop:
+          type: string
+          format: date-time
+          nullable: true
+        delaySeconds:
+          type: integer
+          nullable: true
+          description: Negative if the vehicle is early.
+        vehicleLabel:
+          type: string
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+        routeName:
+          type: string
+          nullable: true
+        runId:
+          type: string
+          format: uuid
+          nullable: true
+        runName:
+          type: string
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        distanceMeters:
+          type: integer
+          description: The length of the trace. Lists give 0 until the trip ends.
+        stopCount:
+          type: integer
+        stopEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/StopEvent'
+        trace:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 3
+            minItems: 3
+          description: '[lat, lng, Unix seconds] points in time order.'
+        progressMeters:
+          type: number
+          format: double
+          nullable: true
+          description: The distance along the route's line.
+      required:
+      - delaySeconds
+      - distanceMeters
+      - endedAt
+      - etaNextStop
+      - id
+      - nextStopId
+      - nextStopIndex
+      - progressMeters
+      - routeId
+      - routeName
+      - runId
+      - runName
+      - startedAt
+      - state
+      - stopCount
+      - stopEvents
+      - trace
+      - vehicleId
+      - vehicleLabel
+      - version
+    TripSummary:
+      type: object
+      description: A trip without its stops and trace.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        vehicleId:
+          type: string
+          format: uuid
+          nullable: true
+        state:
+          enum:
+          - active
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 03f581a814a5059a
+        nextStopId:
+          type: string
+          format: uuid
+          nullable: true
+        nextStopIndex:
+          type: integer
+          nullable: true
+        etaNextStop:
+          type: string
+          format: date-time
+          nullable: true
+        delaySeconds:
+          type: integer
+          nullable: true
+          description: Negative if the vehicle is early.
+        vehicleLabel:
+          type: string
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+        routeName:
+          type: string
+          nullable: true
+        runId:
+          type: string
+          format: uuid
+          nullable: true
+        runName:
+          type: string
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        distanceMeters:
+          type: integer
+          description: The length of the trace. Lists give 0 until the trip ends.
+        stopCount:
+          type: integer
+      required:
+      - delaySeconds
+      - distanceMeters
+      - endedAt
+      - etaNextStop
+      - id
+      - nextStopId
+      - nextStopIndex
+      - routeId
+      - routeName
+      - runId
+      - runName
+      - startedAt
+      - state
+      - stopCount
+      - vehicleId
+      - vehicleLabel
+      - version
     Vehicle:
       type: object
       description: |-
@@ -1279,6 +1831,78 @@ components:
       - status
       - stoppedSince
       - version
+    VehicleRun:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        runId:
+          type: string
+          format: uuid
+        runName:
+          type: string
+        routeId:
+          type: string
+          format: uuid
+        serviceDate:
+          type: string
+          format: date
+        plannedStartAt:
+          type: string
+          format: date-time
+        plannedEndAt:
+          type: string
+          format: date-time
+        state:
+          enum:
+          - upcoming
+          - active
+          - completed
+          - cancelled
+          - missed
+          type: string
+          x-spec-enum-id: e06c5476f7a911b4
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleRunStop'
+      required:
+      - plannedEndAt
+      - plannedStartAt
+      - routeId
+      - runId
+      - runName
+      - serviceDate
+      - state
+      - stops
+      - tripId
+    VehicleRunStop:
+      type: object
+      description: |-
+        Output-only serializer for objects with attributes. It skips most of the per-field work that DRF does.
+
+        Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
+        field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
+      properties:
+        stopId:
+          type: string
+          format: uuid
+        stopIndex:
+          type: integer
+        plannedAt:
+          type: string
+          format: date-time
+      required:
+      - plannedAt
+      - stopId
+      - stopIndex
   securitySchemes:
     sessionToken:
       type: http

@@ -1,0 +1,70 @@
+"""Decides when a trip is complete or abandoned."""
+
+from waybell.fleet.movement import Fix
+from waybell.trips.matching.following import STOP_RADIUS_METERS, append_arrival, confirm_arrivals, is_moving
+from waybell.trips.matching.line import RouteLine, interpolate_visit_time, measure_meters
+from waybell.trips.matching.plans import TripPlan
+from waybell.trips.matching.state import TrackedTrip
+
+# A vehicle has parked if it stays within this radius for this long. Traffic lights and stops take less.
+PARKING_RADIUS_METERS = 100
+PARKING_SECONDS = 5 * 60
+# A trip that makes no progress for this long, and is overdue at its next stop by as much, is abandoned.
+ABANDON_SECONDS = 30 * 60
+# Vehicles unload and turn off up to this far before the last stop.
+TERMINAL_METERS = 250
+TERMINAL_DWELL_SECONDS = 120
+NEARLY_COMPLETE_FRACTION = 0.9
+# The average speed, in meters per second, at which a vehicle can have reached the last stop between two fixes.
+UNOBSERVED_SPEED = 8
+
+
+def compute_deadline(trip: TrackedTrip, plan: TripPlan | None, last_fix: Fix) -> float:
+    """Return the time after which the trip is abandoned, unless a fix shows progress."""
+    if plan is None:
+        # Phone trackers stop reporting when they are parked.
+        return last_fix.timestamp + (ABANDON_SECONDS if is_moving(last_fix) else PARKING_SECONDS)
+    planned_times = plan.planned_times[trip.next_stop_index :]
+    return max([trip.progress_at, *planned_times[:1]]) + ABANDON_SECONDS
+
+
+def is_nearly_complete(trip: TrackedTrip, line: RouteLine) -> bool:
+    start_meters, end_meters = line.stop_distances[0], line.stop_distances[-1]
+    return trip.has_departed and (
+        trip.progress_meters >= start_meters + NEARLY_COMPLETE_FRACTION * (end_meters - start_meters)
+    )
+
+
+def has_reached_end(trip: TrackedTrip, line: RouteLine, previous_fix: Fix, fix: Fix) -> bool:
+    """Return whether the vehicle has arrived at the last stop. Record the arrival if the line did not show it."""
+    last_index, last_stop = len(line.stops) - 1, line.stops[-1]
+    if trip.next_stop_index > last_index:
+        return True
+    remaining_meters = line.stop_distances[-1] - trip.progress_meters
+    if trip.is_awaiting_vehicle or remaining_meters > trip.progress_meters - line.stop_distances[0]:
+        return False
+
+    meters_to_stop = measure_meters(fix, last_stop)
+    is_matched = trip.matched_fix == fix and line.is_real
+    is_in_terminal = max(remaining_meters, meters_to_stop) <= TERMINAL_METERS
+    if is_in_terminal and fix.timestamp - trip.progress_at >= TERMINAL_DWELL_SECONDS and not is_moving(fix):
+        arrival_time = trip.progress_at
+    elif is_matched:
+        return False
+    elif meters_to_stop <= STOP_RADIUS_METERS and (remaining_meters <= TERMINAL_METERS or not is_moving(fix)):
+        arrival_time = fix.timestamp
+    elif _has_passed_end_unobserved(trip, line, previous_fix, fix):
+        while trip.next_stop_index < last_index:
+            append_arrival(trip, interpolate_visit_time(previous_fix, line.stops[trip.next_stop_index], fix))
+        arrival_time = interpolate_visit_time(previous_fix, last_stop, fix)
+    else:
+        return False
+    confirm_arrivals(trip, last_index - 1)
+    append_arrival(trip, arrival_time)
+    return True
+
+
+def _has_passed_end_unobserved(trip: TrackedTrip, line: RouteLine, previous_fix: Fix, fix: Fix) -> bool:
+    path_meters = line.stop_distances[-1] - trip.progress_meters + measure_meters(line.stops[-1], fix)
+    max_path_meters = (fix.timestamp - previous_fix.timestamp) * UNOBSERVED_SPEED + STOP_RADIUS_METERS
+    return trip.matched_fix == previous_fix and path_meters <= max_path_meters

@@ -1,0 +1,205 @@
+"""The state machine that turns one vehicle's fixes into trips. It does no I/O and reads no clock."""
+
+from dataclasses import dataclass, field
+from typing import NamedTuple
+
+from waybell.fleet.movement import Fix
+from waybell.trips.matching.ending import (
+    PARKING_RADIUS_METERS,
+    PARKING_SECONDS,
+    compute_deadline,
+    has_reached_end,
+    is_nearly_complete,
+)
+from waybell.trips.matching.following import advance_to_distance, follow_route, is_moving
+from waybell.trips.matching.line import measure_meters
+from waybell.trips.matching.plans import TripPlan
+from waybell.trips.matching.replanning import align_arrival_times, replan_trip
+from waybell.trips.matching.starting import WAITING_RADIUS_METERS, Start, VehicleContext, create_trip, find_start
+from waybell.trips.matching.state import MatcherState, TrackedTrip
+
+RECENT_FIX_SPACING_METERS = 75
+MAX_RECENT_FIX_COUNT = 12
+# A stationary vehicle's choice of run is reviewed at this interval.
+REVIEW_INTERVAL_SECONDS = 30
+# How far a vehicle must follow a route to join it after the first stop.
+MIN_JOIN_METERS = 400
+# The same if its tracker has only just begun to report, so that its departure cannot have been observed.
+MIN_FIRST_JOIN_METERS = 50
+FIRST_JOIN_SECONDS = 180
+# The same if that ends a trip on another route.
+MIN_ROUTE_CHANGE_METERS = 800
+MIN_ROUTELESS_TRIP_METERS = 200
+# A vehicle that leaves the waiting area has this long to appear on the route.
+WAITING_GRACE_SECONDS = 180
+
+
+class EndedTrip(NamedTuple):
+    trip: TrackedTrip
+    plan: TripPlan | None
+    is_completed: bool
+    ended_at: float
+
+
+@dataclass(slots=True)
+class Matcher:
+    """Applies fixes to state. If state has a trip, its checksums must be those of its plan in the catalog."""
+
+    state: MatcherState
+    context: VehicleContext
+    ended_trips: list[EndedTrip] = field(default_factory=list)
+    # The distance from the current trip's real line, by fix timestamp.
+    offsets_meters: dict[float, float] = field(default_factory=dict)
+
+    @property
+    def plan(self) -> TripPlan | None:
+        return self.context.catalog.get_trip_plan(self.state.trip) if self.state.trip else None
+
+    def process_fix(self, fix: Fix) -> None:
+        state, previous_fix = self.state, self.state.last_fix
+        if previous_fix is not None and fix.timestamp <= previous_fix.timestamp:
+            return
+        if previous_fix is None or fix.timestamp - previous_fix.timestamp >= PARKING_SECONDS:
+            state.reporting_since = fix.timestamp
+        is_explained = previous_fix is not None and self._continue_trip(previous_fix, fix)
+        state.last_fix = fix
+        if is_explained:
+            state.recent_fixes = [fix]
+            return
+        has_moved = self._record_recent_fix(fix)
+        is_review_due = previous_fix is None or (
+            fix.timestamp // REVIEW_INTERVAL_SECONDS != previous_fix.timestamp // REVIEW_INTERVAL_SECONDS
+        )
+        if has_moved or is_review_due or self.ended_trips:
+            self._search_for_trip(fix)
+
+    def abandon_trip(self) -> None:
+        """End the current trip where the vehicle was last seen. A trip without a route ends where it parked."""
+        trip, plan, last_fix = self.state.trip, self.plan, self.state.last_fix
+        if trip is None:
+            return
+        if plan is None:
+            self._end_trip(trip, is_completed=True, ended_at=trip.progress_at)
+        elif is_nearly_complete(trip, plan.line):
+            self._end_trip(trip, is_completed=True, ended_at=trip.matched_fix.timestamp)
+        else:
+            self._end_trip(trip, is_completed=False, ended_at=(last_fix or trip.matched_fix).timestamp)
+
+    def _continue_trip(self, previous_fix: Fix, fix: Fix) -> bool:
+        """Advance or end the current trip. Return whether it continues and fix is on its route."""
+        trip, plan = self.state.trip, self.plan
+        if trip is None:
+            return False
+        trip.is_expired = False
+        if plan is None:
+            self._continue_routeless_trip(trip, previous_fix, fix)
+            return False
+        if fix.timestamp > compute_deadline(trip, plan, previous_fix):
+            self.abandon_trip()
+            return False
+        if not trip.has_departed:
+            if measure_meters(fix, plan.line.stops[0]) <= WAITING_RADIUS_METERS:
+                trip.matched_fix = fix
+            elif previous_fix.timestamp - trip.matched_fix.timestamp > WAITING_GRACE_SECONDS:
+                self.abandon_trip()
+            return False
+
+        if trip.next_stop_index < len(plan.line.stops):
+            projection = follow_route(trip, plan.line, previous_fix, fix)
+            if plan.line.is_real and not trip.is_awaiting_vehicle:
+                offset_meters = projection.offset_meters if projection else plan.line.measure_offset_meters(fix)
+                self.offsets_meters[fix.timestamp] = offset_meters
+        if has_reached_end(trip, plan.line, previous_fix, fix):
+            self._end_trip(trip, is_completed=True, ended_at=fix.timestamp)
+            return False
+        return trip.matched_fix == fix
+
+    def _continue_routeless_trip(self, trip: TrackedTrip, previous_fix: Fix, fix: Fix) -> None:
+        has_moved = measure_meters(trip.matched_fix, fix) > PARKING_RADIUS_METERS
+        is_parked = not has_moved and fix.timestamp - trip.progress_at >= PARKING_SECONDS
+        if is_parked or fix.timestamp > compute_deadline(trip, None, previous_fix):
+            self.abandon_trip()
+            self.state.recent_fixes = []
+        elif has_moved or (is_moving(previous_fix) and not is_moving(fix) and is_moving(trip.matched_fix)):
+            trip.matched_fix, trip.progress_at = fix, fix.timestamp
+
+    def _record_recent_fix(self, fix: Fix) -> bool:
+        """Return whether fix is far enough from the last recent fix to be appended."""
+        fixes = self.state.recent_fixes
+        if fixes and measure_meters(fixes[-1], fix) < RECENT_FIX_SPACING_METERS:
+            # A trip starts when the vehicle leaves this location, not when it arrived.
+            if not is_moving(fix):
+                fixes[-1] = fixes[-1]._replace(timestamp=fix.timestamp, speed_kmh=0)
+            return False
+        current_fixes = [item for item in fixes[:-1] if fixes[-1].timestamp - item.timestamp < PARKING_SECONDS]
+        self.state.recent_fixes = [*current_fixes, *fixes[-1:], fix][-MAX_RECENT_FIX_COUNT:]
+        return True
+
+    def _search_for_trip(self, fix: Fix) -> None:
+        trip, plan = self.state.trip, self.plan
+        if not self.context.catalog.get_route_ids(self.context.vehicle_id, fix.timestamp):
+            if trip is None:
+                self._start_routeless_trip(fix)
+            else:
+                self.state.recent_fixes = [fix]
+            return
+        is_under_way = trip is not None and plan is not None and trip.has_departed
+        if is_under_way:
+            min_join_meters = MIN_ROUTE_CHANGE_METERS
+        elif fix.timestamp - self.state.reporting_since <= FIRST_JOIN_SECONDS:
+            min_join_meters = MIN_FIRST_JOIN_METERS
+        else:
+            min_join_meters = MIN_JOIN_METERS
+        fixes = [*self.state.recent_fixes[:-1], fix]
+        start = find_start(self.context, fixes, min_join_meters=min_join_meters, current_trip_id=trip and trip.id)
+        if start is None:
+            return
+        if trip is not None and plan is not None and is_under_way:
+            self._change_course(trip, plan, start)
+        else:
+            self._start_trip(start)
+
+    def _change_course(self, trip: TrackedTrip, plan: TripPlan, start: Start) -> None:
+        """Handle a vehicle that has left its trip's route, and is at another place that one of its routes explains."""
+        path, fix = start.path, start.path.fixes[-1]
+        is_complete = is_nearly_complete(trip, plan.line)
+        is_short = path.is_waiting or path.end_meters - path.start_meters < MIN_ROUTE_CHANGE_METERS
+        if trip.is_awaiting_vehicle or (is_short and not is_complete):
+            return
+        stop_ids = [stop.id for stop in plan.route.stops]
+        shared_times = align_arrival_times(trip, stop_ids, start.plan)
+        shared_count = sum(time is not None for time in shared_times)
+        is_variant = shared_count > sum(time is not None for time in trip.arrival_times) / 2
+        is_ahead = is_variant and path.start_meters >= start.plan.line.stop_distances[len(shared_times) - 1]
+        if not is_ahead or path.is_from_first_stop:
+            self.state.last_fix = path.fixes[0]
+            self.abandon_trip()
+            self.state.last_fix = fix
+            self._start_trip(start)
+            return
+        if start.plan.route.id != plan.route.id:
+            replan_trip(trip, stop_ids, start.plan)
+            plan = start.plan
+        if plan.line.is_real:
+            advance_to_distance(trip, plan.line, path.fixes[0], path.start_meters, is_detour=True)
+            advance_to_distance(trip, plan.line, fix, path.end_meters, is_detour=False)
+
+    def _start_trip(self, start: Start) -> None:
+        current_trip, trip = self.state.trip, create_trip(start)
+        if current_trip is not None and not current_trip.has_departed:
+            if not trip.has_departed and trip.plan_checksum == current_trip.plan_checksum:
+                return
+            trip.id, trip.version = current_trip.id, current_trip.version
+        else:
+            self.abandon_trip()
+        self.state.trip = trip
+
+    def _start_routeless_trip(self, fix: Fix) -> None:
+        fixes = [item for item in self.state.recent_fixes if fix.timestamp - item.timestamp < PARKING_SECONDS]
+        if fixes and measure_meters(fixes[0], fix) >= MIN_ROUTELESS_TRIP_METERS:
+            self.state.trip = TrackedTrip(started_at=fixes[0].timestamp, matched_fix=fix, progress_at=fix.timestamp)
+
+    def _end_trip(self, trip: TrackedTrip, *, is_completed: bool, ended_at: float) -> None:
+        self.ended_trips.append(EndedTrip(trip, self.plan, is_completed, max(ended_at, trip.started_at)))
+        self.state.trip = None
+        self.offsets_meters.clear()
