@@ -1,6 +1,6 @@
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 
 
-class SessionTokenScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]
+class SessionTokenScheme(SimpleJWTScheme):
     target_class = "waybell.accounts.authentication.SessionTokenAuthentication"
     name = "sessionToken"

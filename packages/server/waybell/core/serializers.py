@@ -1,6 +1,6 @@
 """Base serializers. Fields are declared in snake_case and appear in JSON in camelCase."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from functools import cached_property
 from operator import attrgetter
 from typing import Any, TypeVar
@@ -37,6 +37,11 @@ class RecordSerializer(CamelCaseSerializer[InstanceT]):
     Scalars and lists of scalars pass through unchanged for encode_json, so each attribute must already have its
     field's type. Datetimes are converted to the time zone that is current at the first use of the serializer.
     """
+
+    @classmethod
+    def serialize_many(cls, instances: Iterable[InstanceT]) -> list[dict[str, Any]]:
+        serializer = cls()
+        return [serializer.to_representation(instance) for instance in instances]
 
     def to_representation(self, instance: InstanceT) -> dict[str, Any]:
         return {name: read_field(instance) for name, read_field in self._field_readers}

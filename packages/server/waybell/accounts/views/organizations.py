@@ -31,4 +31,4 @@ class OrganizationListView(APIView):
     @extend_schema(responses=OrganizationSerializer(many=True))
     def get(self, request: Request) -> Response:
         memberships = get_request_user(request).memberships.select_related("organization")
-        return Response(OrganizationSerializer(memberships.order_by("organization__name"), many=True).data)
+        return Response(OrganizationSerializer.serialize_many(memberships.order_by("organization__name")))
