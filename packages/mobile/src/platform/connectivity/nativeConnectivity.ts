@@ -1,0 +1,22 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { ConnectivityAdapter } from './types';
+
+export function createNativeConnectivity(): ConnectivityAdapter {
+  // NetInfo polls a third-party URL by default. The live connection already tests our server.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    subscribe(listener) {
+      let previousNetwork: string | undefined;
+      return NetInfo.addEventListener(({ type, isConnected }) => {
+        // NetInfo also reports changes of signal strength, which must not cause a reconnection.
+        const network = `${type}:${isConnected}`;
+        if (network !== previousNetwork) {
+          previousNetwork = network;
+          listener(isConnected !== false);
+        }
+      });
+    },
+  };
+}
