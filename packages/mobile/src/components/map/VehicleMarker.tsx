@@ -23,7 +23,8 @@ interface VehicleMarkerProps {
   status: Vehicle['status'];
   accessibilityLabel: string;
   label?: string;
-  isLabelHidden?: boolean;
+  /** Null hides the label. */
+  labelPlacement?: 'below' | 'above' | null;
   isSelected?: boolean;
   isAnimated?: boolean;
   onPress?: () => void;
@@ -35,7 +36,7 @@ export function VehicleMarker({
   status,
   accessibilityLabel,
   label,
-  isLabelHidden,
+  labelPlacement = 'below',
   isSelected = false,
   isAnimated = true,
   onPress,
@@ -58,8 +59,8 @@ export function VehicleMarker({
         ref={labelRef}
         coordinate={initialCoordinate}
         text={label ?? ''}
-        placement="below"
-        isHidden={label === undefined || isLabelHidden}
+        placement={labelPlacement ?? 'below'}
+        isHidden={label === undefined || labelPlacement === null}
         onPress={onPress}
       />
       <ViewMarker

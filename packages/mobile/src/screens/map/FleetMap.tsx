@@ -1,0 +1,167 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { AppMap, type AppMapHandle } from '../../components/map/AppMap';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Sheet } from '../../components/Sheet';
+import { VEHICLE_NOUNS } from '../../helpers/wording';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useOrganizationScope } from '../../hooks/useOrganizationScope';
+import { useRoute } from '../../hooks/useRoute';
+import { useVehicles } from '../../hooks/useVehicles';
+import type { Vehicle } from '../../services/types';
+import { CameraButtons } from './controls/CameraButtons';
+import { FilterChips } from './controls/FilterChips';
+import { LocationBanner } from './controls/LocationBanner';
+import { MapHeader } from './controls/MapHeader';
+import { getOverviewCoordinates } from './fleet/overview';
+import { useFleetSampler } from './fleet/useFleetSampler';
+import { RouteLayer } from './layers/RouteLayer';
+import { VehicleLayer } from './layers/VehicleLayer';
+import { SheetContent } from './sheet/SheetContent';
+import { useMapCamera } from './useMapCamera';
+import { SHEET_INDEXES, useMapLayout } from './useMapLayout';
+import { useMapState } from './useMapState';
+import { useUserLocation } from './useUserLocation';
+
+function summarizeVehicles(vehicles: Vehicle[]) {
+  return { count: vehicles.length, hasPositions: vehicles.some(({ lat }) => lat !== null) };
+}
+
+interface FleetMapProps {
+  height: number;
+}
+
+export function FleetMap({ height }: FleetMapProps) {
+  const { vehicles } = useOrganizationScope();
+  const vehiclesQuery = useVehicles(summarizeVehicles);
+  const { count: vehicleCount, hasPositions = false } = vehiclesQuery.data ?? {};
+  const sampler = useFleetSampler(vehicleCount);
+  const state = useMapState();
+  const { filter, selectedVehicleId, selectVehicle, selectGroup, clearSelection } = state;
+  const filterRoute = useRoute(filter.routeId);
+  const userLocation = useUserLocation();
+  const layout = useMapLayout(height);
+
+  const mapRef = useRef<AppMapHandle>(null);
+  const { viewport, camera } = useMapCamera(mapRef, selectedVehicleId);
+  const sheetRef = useRef<BottomSheet>(null);
+  const sheetPosition = useSharedValue(0);
+  const [isSheetRaised, setIsSheetRaised] = useState(false);
+
+  const restSheet = useCallback(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.snapToIndex(SHEET_INDEXES.resting);
+  }, []);
+
+  const openVehicle = useCallback(
+    (vehicleId: string) => {
+      selectVehicle(vehicleId);
+      camera.followVehicle(vehicleId);
+      restSheet();
+    },
+    [camera, restSheet, selectVehicle],
+  );
+
+  const openCluster = useCallback(
+    (vehicleIds: string[]) => {
+      if (!camera.expandCluster(vehicleIds)) {
+        selectGroup(vehicleIds);
+        restSheet();
+      }
+    },
+    [camera, restSheet, selectGroup],
+  );
+
+  const getOverview = () => getOverviewCoordinates(vehicles.getRecords(), filter, filterRoute);
+  const showOverview = () => camera.showCoordinates(getOverview());
+  const showNewOverview = useEffectEvent(showOverview);
+  useEffect(() => {
+    showNewOverview();
+  }, [filter.mode, filter.routeId, hasPositions]);
+
+  async function showUserPosition() {
+    const position = await userLocation.findPosition();
+    if (position) {
+      camera.showPosition(position);
+    }
+  }
+
+  const isPanelOpen = selectedVehicleId !== null || state.groupVehicleIds !== null;
+  // A raised sheet handles the back button itself.
+  useAndroidBack(isPanelOpen && !isSheetRaised, state.closePanel);
+
+  return (
+    <>
+      {vehicleCount !== undefined && (
+        <AppMap
+          ref={mapRef}
+          accessibilityLabel={`Map of ${VEHICLE_NOUNS[filter.mode].plural}`}
+          initialCoordinates={viewport ? [] : getOverview()}
+          padding={layout.mapPadding}
+          showsUserLocation={userLocation.isDotVisible}
+          onPress={clearSelection}
+          onPanDrag={camera.stopFollowing}
+          onViewportChange={camera.storeViewport}
+        >
+          <RouteLayer sampler={sampler} filter={filter} selectedVehicleId={selectedVehicleId} />
+          {viewport && (
+            <VehicleLayer
+              sampler={sampler}
+              filter={filter}
+              viewport={viewport}
+              selectedVehicleId={selectedVehicleId}
+              onVehiclePress={openVehicle}
+              onClusterPress={openCluster}
+            />
+          )}
+        </AppMap>
+      )}
+      <View style={[styles.controls, { top: layout.controlsTop }]}>
+        <MapHeader />
+        {Boolean(vehicleCount) && (
+          <FilterChips sampler={sampler} filter={filter} onChange={state.setFilter} />
+        )}
+        {userLocation.isBannerVisible && <LocationBanner onDismiss={userLocation.dismissBanner} />}
+      </View>
+      <CameraButtons
+        sheetPosition={sheetPosition}
+        restingSheetPosition={height - layout.restingSheetHeight}
+        restingSheetHeight={layout.restingSheetHeight}
+        onFit={hasPositions ? showOverview : undefined}
+        onLocate={userLocation.isEnabled ? () => void showUserPosition() : undefined}
+      />
+      <Sheet
+        ref={sheetRef}
+        index={SHEET_INDEXES.resting}
+        snapPoints={layout.snapPoints}
+        animatedPosition={sheetPosition}
+        onChange={index => {
+          setIsSheetRaised(index === SHEET_INDEXES.raised);
+          if (index !== SHEET_INDEXES.raised) {
+            Keyboard.dismiss();
+          }
+        }}
+      >
+        <QueryBoundary isCompact query={vehiclesQuery} subject={VEHICLE_NOUNS[filter.mode].plural}>
+          {({ count }) => (
+            <SheetContent
+              key={filter.mode}
+              sampler={sampler}
+              state={state}
+              vehicleCount={count}
+              onSearchFocus={() => sheetRef.current?.snapToIndex(SHEET_INDEXES.raised)}
+              onVehiclePress={openVehicle}
+            />
+          )}
+        </QueryBoundary>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,47 @@
+import Layers from 'lucide-react-native/icons/layers';
+import School from 'lucide-react-native/icons/school';
+import Truck from 'lucide-react-native/icons/truck';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../../components/IconButton';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useMode } from '../../../hooks/useMode';
+import { useSettings } from '../../../hooks/useSettings';
+import { spacing } from '../../../theme';
+
+const MODE_OPTIONS = [
+  { value: 'fleet', label: 'Fleet', icon: Truck },
+  { value: 'school', label: 'School', icon: School },
+] as const;
+
+export function MapHeader() {
+  const { mode, setMode, availableModes } = useMode();
+  const { settings, updateSettings } = useSettings();
+  const isSatellite = settings.mapType === 'satellite';
+
+  return (
+    <View style={styles.header}>
+      {availableModes.length > 1 && (
+        <SegmentedControl
+          isFloating
+          label="Mode"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={setMode}
+        />
+      )}
+      <IconButton
+        icon={Layers}
+        label={isSatellite ? 'Show standard map' : 'Show satellite map'}
+        variant={isSatellite ? 'filled' : 'floating'}
+        style={styles.mapTypeButton}
+        onPress={() => updateSettings({ mapType: isSatellite ? 'standard' : 'satellite' })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', paddingHorizontal: spacing.screen, pointerEvents: 'box-none' },
+  mapTypeButton: { marginLeft: 'auto' },
+});

@@ -1,0 +1,18 @@
+import { type Coordinate, toCoordinates } from '../../../components/map/projection';
+import { getPoint } from '../../../helpers/distance';
+import { getServerTime } from '../../../services/serverClock';
+import type { Route, Vehicle } from '../../../services/types';
+import { buildSnapshot, type FleetFilter, matchesFilter } from './snapshots';
+
+/** Return what the camera fits: the filtered vehicles and the filtered route's line. */
+export function getOverviewCoordinates(
+  vehicles: readonly Vehicle[],
+  filter: FleetFilter,
+  filterRoute: Route | undefined,
+): Coordinate[] {
+  const serverTimeMs = getServerTime();
+  const positions = vehicles
+    .filter(vehicle => matchesFilter(buildSnapshot(vehicle, undefined, serverTimeMs), filter))
+    .flatMap(vehicle => getPoint(vehicle) ?? []);
+  return [...positions, ...toCoordinates(filterRoute?.polyline ?? [])];
+}

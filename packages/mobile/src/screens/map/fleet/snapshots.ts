@@ -1,0 +1,57 @@
+import { getVehicleStatus } from '../../../helpers/vehicleStatus';
+import type { Mode, TripSummary, Vehicle, VehicleStatus } from '../../../services/types';
+import { type AttentionReason, getAttentionReason } from './attention';
+
+/** A vehicle with the values that depend on the time. */
+export interface VehicleSnapshot {
+  vehicle: Vehicle;
+  status: VehicleStatus;
+  attentionReason: AttentionReason | null;
+  delaySeconds: number;
+}
+
+export interface FleetFilter {
+  mode: Mode;
+  routeId: string | null;
+  /** Empty for every status. */
+  statuses: readonly VehicleStatus[];
+}
+
+export function buildSnapshot(
+  vehicle: Vehicle,
+  trip: TripSummary | undefined,
+  serverTimeMs: number,
+): VehicleSnapshot {
+  return {
+    vehicle,
+    status: getVehicleStatus(vehicle, serverTimeMs),
+    attentionReason: getAttentionReason(vehicle, trip, serverTimeMs),
+    delaySeconds: trip?.delaySeconds ?? 0,
+  };
+}
+
+export function matchesFilter(
+  { vehicle, status }: VehicleSnapshot,
+  { mode, routeId, statuses }: FleetFilter,
+): boolean {
+  return (
+    vehicle.mode === mode &&
+    (routeId === null || vehicle.routeId === routeId || vehicle.routeIds.includes(routeId)) &&
+    (statuses.length === 0 || statuses.includes(status))
+  );
+}
+
+/** Count the vehicles of each status, as if `filter` selected every status. */
+export function countByStatus(
+  snapshots: readonly VehicleSnapshot[],
+  filter: FleetFilter,
+): Record<VehicleStatus, number> {
+  const counts = { moving: 0, idle: 0, offline: 0 };
+  const filterWithoutStatuses = { ...filter, statuses: [] };
+  for (const snapshot of snapshots) {
+    if (matchesFilter(snapshot, filterWithoutStatuses)) {
+      counts[snapshot.status] += 1;
+    }
+  }
+  return counts;
+}

@@ -1,0 +1,29 @@
+import { useLayoutEffect, useMemo } from 'react';
+
+import { useActiveTrips } from '../../../hooks/useActiveTrips';
+import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
+import { useOrganizationScope } from '../../../hooks/useOrganizationScope';
+import { subscribeToTicks } from '../../../services/ticker';
+import { FleetSampler } from './FleetSampler';
+
+const SAMPLE_INTERVAL_MS = 1000;
+
+const selectNothing = () => null;
+
+/** Sample the fleet every second while the screen is focused, and at once when records load. */
+export function useFleetSampler(vehicleCount: number | undefined): FleetSampler {
+  const scope = useOrganizationScope();
+  const isFocused = useIsScreenFocused();
+  const areTripsLoaded = useActiveTrips(selectNothing).isSuccess;
+  const sampler = useMemo(() => new FleetSampler(scope), [scope]);
+
+  useLayoutEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    sampler.takeSample();
+    return subscribeToTicks(SAMPLE_INTERVAL_MS, sampler.takeSample);
+  }, [areTripsLoaded, isFocused, sampler, vehicleCount]);
+
+  return sampler;
+}

@@ -1,0 +1,44 @@
+import { memo } from 'react';
+
+import { VehicleMarker } from '../../../components/map/VehicleMarker';
+import { getPoint } from '../../../helpers/distance';
+import { useVehicle } from '../../../hooks/useVehicle';
+import type { VehicleStatus } from '../../../services/types';
+import { getMarkerLabel } from './buildMarkers';
+import type { LabelPlacement } from './placeLabels';
+
+interface LiveVehicleMarkerProps {
+  vehicleId: string;
+  status: VehicleStatus;
+  labelPlacement: LabelPlacement | null;
+  isSelected: boolean;
+  onPress: (vehicleId: string) => void;
+}
+
+/** Subscribes to its own vehicle, so that a position re-renders no other marker. */
+export const LiveVehicleMarker = memo(function LiveVehicleMarker({
+  vehicleId,
+  status,
+  labelPlacement,
+  isSelected,
+  onPress,
+}: LiveVehicleMarkerProps) {
+  const vehicle = useVehicle(vehicleId);
+  const coordinate = vehicle && getPoint(vehicle);
+  if (!coordinate) {
+    return null;
+  }
+
+  return (
+    <VehicleMarker
+      coordinate={coordinate}
+      headingDeg={vehicle.headingDeg}
+      status={status}
+      label={getMarkerLabel(vehicle.label, status)}
+      labelPlacement={labelPlacement}
+      accessibilityLabel={`${vehicle.label}, ${status}`}
+      isSelected={isSelected}
+      onPress={() => onPress(vehicleId)}
+    />
+  );
+});

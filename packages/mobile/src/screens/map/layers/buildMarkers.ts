@@ -1,0 +1,85 @@
+import { projectCoordinate, type Viewport } from '../../../components/map/projection';
+import { joinDetails } from '../../../helpers/wording';
+import type { VehicleStatus } from '../../../services/types';
+import type { VehicleSnapshot } from '../fleet/snapshots';
+import { clusterVehicles, type MarkerGroup } from './clusterVehicles';
+import { type LabelPlacement, type LabelRequest, placeLabels } from './placeLabels';
+
+export interface VehicleMarkerModel {
+  type: 'vehicle';
+  key: string;
+  vehicleId: string;
+  status: VehicleStatus;
+  labelPlacement: LabelPlacement | null;
+}
+
+export interface ClusterMarkerModel {
+  type: 'cluster';
+  key: string;
+  lat: number;
+  lng: number;
+  vehicleIds: string[];
+  needsAttention: boolean;
+}
+
+export type MarkerModel = VehicleMarkerModel | ClusterMarkerModel;
+
+export function getMarkerLabel(vehicleLabel: string, status: VehicleStatus): string {
+  return joinDetails(vehicleLabel, status === 'offline' && 'offline');
+}
+
+function getSoleMember({ members }: MarkerGroup): VehicleSnapshot | undefined {
+  return members.length === 1 ? members[0] : undefined;
+}
+
+function buildLabelRequests(groups: MarkerGroup[], zoom: number, selectedId: string | null) {
+  const requests: LabelRequest[] = [];
+  for (const group of groups) {
+    const member = getSoleMember(group);
+    if (member) {
+      const { id, label } = member.vehicle;
+      requests.push({
+        id,
+        text: getMarkerLabel(label, member.status),
+        point: projectCoordinate(group.coordinate, zoom),
+        isRequired: id === selectedId || member.attentionReason !== null,
+      });
+    }
+  }
+  return requests.sort((first, second) => Number(second.isRequired) - Number(first.isRequired));
+}
+
+function buildClusterModel({ coordinate, members }: MarkerGroup): ClusterMarkerModel {
+  const vehicleIds = members.map(({ vehicle }) => vehicle.id);
+  return {
+    type: 'cluster',
+    key: `cluster:${vehicleIds.reduce((lowest, id) => (id < lowest ? id : lowest))}`,
+    ...coordinate,
+    vehicleIds,
+    needsAttention: members.some(({ attentionReason }) => attentionReason !== null),
+  };
+}
+
+/** The result is sorted by key, because reordering the map's children can crash Android. */
+export function buildMarkers(
+  snapshots: readonly VehicleSnapshot[],
+  viewport: Viewport,
+  selectedVehicleId: string | null,
+): MarkerModel[] {
+  const groups = clusterVehicles(snapshots, viewport, selectedVehicleId);
+  const placements = placeLabels(
+    buildLabelRequests(groups, viewport.zoom, selectedVehicleId),
+    groups.map(({ coordinate }) => projectCoordinate(coordinate, viewport.zoom)),
+  );
+  return groups
+    .map((group): MarkerModel => {
+      const member = getSoleMember(group);
+      if (!member) {
+        return buildClusterModel(group);
+      }
+      const { id } = member.vehicle;
+      const labelPlacement = placements.get(id) ?? null;
+      return { type: 'vehicle', key: id, vehicleId: id, status: member.status, labelPlacement };
+    })
+    .sort((first, second) => (first.key < second.key ? -1 : 1));
+}

@@ -1,0 +1,93 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
+import { RouteBadge } from '../../../components/RouteBadge';
+import { StatRow } from '../../../components/StatRow';
+import { StatTile } from '../../../components/StatTile';
+import { estimateNextStop, measureCountdown } from '../../../helpers/eta';
+import { measureAge } from '../../../helpers/units';
+import { VEHICLE_NOUNS } from '../../../helpers/wording';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRoute } from '../../../hooks/useRoute';
+import { spacing } from '../../../theme';
+import { describeProgress, getVehicleAppearance } from './describeVehicle';
+import { PanelHeader } from './PanelHeader';
+import { useVehicleState } from './useVehicleState';
+
+const CLOCK_INTERVAL_MS = 1000;
+const NO_MEASUREMENT = { value: '–' };
+
+interface VehicleCardProps {
+  vehicleId: string;
+  onTrack: (vehicleId: string) => void;
+  onClose: () => void;
+}
+
+export function VehicleCard({ vehicleId, onTrack, onClose }: VehicleCardProps) {
+  const formatters = useFormatters();
+  const state = useVehicleState(vehicleId, CLOCK_INTERVAL_MS);
+  const route = useRoute(state?.vehicle.routeId);
+  if (!state) {
+    return null;
+  }
+  const { vehicle, serverTimeMs } = state;
+  const { icon, badge, isOffline } = getVehicleAppearance(state);
+  const arrival = estimateNextStop(state)?.arrival;
+  const ageMs = vehicle.lastUpdate === null ? null : serverTimeMs - Date.parse(vehicle.lastUpdate);
+
+  return (
+    <BottomSheetScrollView testID="vehicle-card" contentContainerStyle={styles.card}>
+      <PanelHeader leading={<IconTile icon={icon} tone={badge.tone} size={48} />} onClose={onClose}>
+        <AppText role="heading" variant="title" numberOfLines={2}>
+          {vehicle.label}
+        </AppText>
+        <View style={styles.identity}>
+          <AppText variant="footnote" color="textSecondary" numberOfLines={1} style={styles.plate}>
+            {route ? `${vehicle.plate} ·` : vehicle.plate}
+          </AppText>
+          {route && <RouteBadge route={route} />}
+          <AppText variant="footnote" color="textSecondary" numberOfLines={1} style={styles.fill}>
+            {route?.name}
+          </AppText>
+        </View>
+      </PanelHeader>
+      <View style={styles.body}>
+        <View style={styles.status}>
+          <Badge label={badge.label} tone={badge.tone} />
+          <AppText variant="footnote" color="textSecondary" numberOfLines={2} style={styles.fill}>
+            {describeProgress(state, formatters)}
+          </AppText>
+        </View>
+        <StatRow>
+          {arrival && (
+            <StatTile label="Next stop" {...measureCountdown(arrival.remainingSeconds)} />
+          )}
+          <StatTile
+            label="Speed"
+            {...(isOffline ? NO_MEASUREMENT : formatters.measureSpeed(vehicle.speedKmh))}
+          />
+          <StatTile label="Updated" {...(ageMs === null ? NO_MEASUREMENT : measureAge(ageMs))} />
+        </StatRow>
+        <Button
+          label={`Track ${VEHICLE_NOUNS[vehicle.mode].singular}`}
+          trailingIcon={ChevronRight}
+          onPress={() => onTrack(vehicleId)}
+        />
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingBottom: spacing.md },
+  body: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  plate: { maxWidth: '60%' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+});

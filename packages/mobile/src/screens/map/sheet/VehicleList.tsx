@@ -1,0 +1,74 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '../../../components/SectionHeader';
+import type { FleetSampler } from '../fleet/FleetSampler';
+import type { VehicleSnapshot } from '../fleet/snapshots';
+import { useFleetSelector } from '../fleet/useFleetSelector';
+import type { ListItem } from './buildListItems';
+import { useTouchFreeze } from './useTouchFreeze';
+import { VehicleRow } from './VehicleRow';
+
+/** Otherwise a vehicle that starts to need attention would be inserted above the visible rows. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getItemKey = (item: ListItem) => (typeof item === 'string' ? item : item.title);
+const getItemType = (item: ListItem) => typeof item;
+
+interface VehicleListProps {
+  sampler: FleetSampler;
+  /** Must be stable. A new function resets the scroll position. */
+  selectItems: (snapshots: readonly VehicleSnapshot[]) => ListItem[];
+  renderHeader?: (isEmpty: boolean) => ReactNode;
+  onVehiclePress: (vehicleId: string) => void;
+}
+
+export const VehicleList = memo(function VehicleList({
+  sampler,
+  selectItems,
+  renderHeader,
+  onVehiclePress,
+}: VehicleListProps) {
+  const { isFrozen, touchHandlers, scrollHandlers } = useTouchFreeze();
+  const items = useFleetSelector(sampler, selectItems, isFrozen);
+  const SheetScrollView = useBottomSheetScrollableCreator();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [selectItems]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) =>
+      typeof item === 'string' ? (
+        <VehicleRow vehicleId={item} onPress={onVehiclePress} />
+      ) : (
+        <SectionHeader title={item.title} detail={String(item.count)} />
+      ),
+    [onVehiclePress],
+  );
+
+  return (
+    <View testID="vehicle-list" style={styles.list} {...touchHandlers}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        ListHeaderComponent={<>{renderHeader?.(items.length === 0)}</>}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={SheetScrollView}
+        {...scrollHandlers}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});

@@ -1,0 +1,117 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchField } from '../../../components/SearchField';
+import { formatVehicleCount, VEHICLE_NOUNS } from '../../../helpers/wording';
+import { useRoutesById } from '../../../hooks/useRoutesById';
+import { spacing } from '../../../theme';
+import type { FleetSampler } from '../fleet/FleetSampler';
+import { type FleetFilter, matchesFilter, type VehicleSnapshot } from '../fleet/snapshots';
+import { buildListItems, buildSection, searchSnapshots } from './buildListItems';
+import { StudentSearchResult } from './StudentSearchResult';
+import { VehicleList } from './VehicleList';
+
+/** The server's limit for a student reference. */
+const MAX_SEARCH_LENGTH = 64;
+
+interface VehicleSearchPanelProps {
+  sampler: FleetSampler;
+  filter: FleetFilter;
+  vehicleCount: number;
+  typedText: string;
+  onTypedTextChange: (text: string) => void;
+  onSearchFocus: () => void;
+  onClearFilter: () => void;
+  onVehiclePress: (vehicleId: string) => void;
+}
+
+export function VehicleSearchPanel({
+  sampler,
+  filter,
+  vehicleCount,
+  typedText,
+  onTypedTextChange,
+  onSearchFocus,
+  onClearFilter,
+  onVehiclePress,
+}: VehicleSearchPanelProps) {
+  const routesById = useRoutesById();
+  const searchText = useDeferredValue(typedText.trim());
+  const { mode } = filter;
+  const nouns = VEHICLE_NOUNS[mode];
+  const placeholder = `Search ${formatVehicleCount(vehicleCount, mode)}`;
+
+  // A search ignores the chips, so that a vehicle is never reported missing because of them.
+  const selectItems = useCallback(
+    (snapshots: readonly VehicleSnapshot[]) => {
+      if (searchText === '') {
+        return buildListItems(snapshots.filter(snapshot => matchesFilter(snapshot, filter)));
+      }
+      const snapshotsOfMode = snapshots.filter(({ vehicle }) => vehicle.mode === filter.mode);
+      const matches = searchSnapshots(snapshotsOfMode, searchText, routesById);
+      return buildSection(nouns.pluralTitle, matches);
+    },
+    [filter, nouns, routesById, searchText],
+  );
+
+  const renderHeader = useCallback(
+    (isEmpty: boolean) => {
+      if (searchText !== '' && mode === 'school') {
+        return (
+          <StudentSearchResult
+            studentRef={searchText}
+            hasVehicleMatches={!isEmpty}
+            onVehiclePress={onVehiclePress}
+          />
+        );
+      }
+      if (!isEmpty) {
+        return null;
+      }
+      return searchText === '' ? (
+        <EmptyState
+          isCompact
+          icon={ListFilter}
+          title={`No ${nouns.plural} match`}
+          message="Try another route or status."
+          action={{ label: 'Clear filters', onPress: onClearFilter }}
+        />
+      ) : (
+        <EmptyState
+          isCompact
+          icon={SearchX}
+          title={`No ${nouns.plural} match`}
+          message="Search by name, plate, driver or route."
+        />
+      );
+    },
+    [mode, nouns, onClearFilter, onVehiclePress, searchText],
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={mode === 'school' ? `${placeholder} or a student` : placeholder}
+          value={typedText}
+          maxLength={MAX_SEARCH_LENGTH}
+          onChangeText={onTypedTextChange}
+          onFocus={onSearchFocus}
+        />
+      </View>
+      <VehicleList
+        sampler={sampler}
+        selectItems={selectItems}
+        renderHeader={renderHeader}
+        onVehiclePress={onVehiclePress}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,79 @@
+// The wording of a vehicle's state, shared by its list row and its card.
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { VEHICLE_ICONS } from '../../../components/vehicleIcons';
+import { estimateNextStop, measureCountdown } from '../../../helpers/eta';
+import { getPunctuality } from '../../../helpers/punctuality';
+import { formatDuration, formatMeasurement } from '../../../helpers/units';
+import { getVehicleStatus, VEHICLE_STATUS_STYLES } from '../../../helpers/vehicleStatus';
+import type { Formatters } from '../../../hooks/useFormatters';
+import type { Stop, TripSummary, Vehicle } from '../../../services/types';
+import type { Tone } from '../../../theme';
+import { getAttentionReason, getLongStopMs } from '../fleet/attention';
+
+export interface VehicleState {
+  vehicle: Vehicle;
+  trip: TripSummary | undefined;
+  nextStop: Stop | undefined;
+  serverTimeMs: number;
+}
+
+function getBadge({ vehicle, trip, serverTimeMs }: VehicleState): { label: string; tone: Tone } {
+  const status = getVehicleStatus(vehicle, serverTimeMs);
+  if (getAttentionReason(vehicle, trip, serverTimeMs) === 'stopped') {
+    return { label: 'Stopped', tone: 'caution' };
+  }
+  if (status !== 'offline' && typeof trip?.delaySeconds === 'number') {
+    return getPunctuality(trip.delaySeconds);
+  }
+  const isParked = status === 'idle' && vehicle.currentTripId === null;
+  return isParked ? { label: 'Parked', tone: 'neutral' } : VEHICLE_STATUS_STYLES[status];
+}
+
+/** Return a lower-case phrase for a vehicle that is silent or standing, such as "stopped for 6 min". */
+function describeInactivity(state: VehicleState, formatters: Formatters): string | null {
+  const { vehicle, trip, serverTimeMs } = state;
+  if (vehicle.lastUpdate === null) {
+    return 'no position yet';
+  }
+  if (getVehicleStatus(vehicle, serverTimeMs) === 'offline') {
+    return `last seen ${formatters.formatDateTime(vehicle.lastUpdate)}`;
+  }
+  const longStopMs = getLongStopMs(vehicle, trip, serverTimeMs);
+  if (longStopMs !== null) {
+    return `stopped for ${formatDuration(longStopMs / 1000)}`;
+  }
+  if (!trip && vehicle.status === 'idle' && vehicle.stoppedSince !== null) {
+    return `since ${formatters.formatDateTime(vehicle.stoppedSince)}`;
+  }
+  return null;
+}
+
+/** Return the phrase that follows the route name in a list row. */
+export function describeActivity(state: VehicleState, formatters: Formatters): string {
+  const inactivity = describeInactivity(state, formatters);
+  const arrival = estimateNextStop(state)?.arrival;
+  if (inactivity !== null || !arrival) {
+    return inactivity ?? formatters.formatSpeed(state.vehicle.speedKmh);
+  }
+  const countdown = measureCountdown(arrival.remainingSeconds);
+  return countdown.unit ? `next stop ${formatMeasurement(countdown)}` : 'next stop due';
+}
+
+/** Return the line beside the badge on the card. */
+export function describeProgress(state: VehicleState, formatters: Formatters): string {
+  const inactivity = describeInactivity(state, formatters);
+  if (inactivity !== null) {
+    return inactivity.charAt(0).toUpperCase() + inactivity.slice(1);
+  }
+  const estimate = estimateNextStop(state);
+  return estimate && state.nextStop
+    ? `${formatters.formatDistance(estimate.distanceMeters)} to ${state.nextStop.name}`
+    : (state.vehicle.driverName ?? '');
+}
+
+export function getVehicleAppearance(state: VehicleState) {
+  const isOffline = getVehicleStatus(state.vehicle, state.serverTimeMs) === 'offline';
+  const icon = isOffline ? WifiOff : VEHICLE_ICONS[state.vehicle.mode];
+  return { isOffline, icon, badge: getBadge(state) };
+}
