@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import { AppMap } from '../../components/map/AppMap';
+import { PinMarker } from '../../components/map/PinMarker';
+import { RouteLine } from '../../components/map/RouteLine';
+import { useRoute } from '../../hooks/useRoute';
+import type { Alert } from '../../services/types';
+import { radii, useTheme } from '../../theme';
+
+export const ALERT_MAP_HEIGHT = 170;
+
+const PIN_LABELS: Partial<Record<Alert['type'], string>> = {
+  signal_lost: 'Last seen here',
+  student_not_alighted: 'Trip ended here',
+};
+
+interface AlertMapProps {
+  alert: Alert;
+}
+
+export function AlertMap({ alert }: AlertMapProps) {
+  const { colors } = useTheme();
+  const route = useRoute(alert.routeId);
+  const { lat, lng } = alert;
+  if (lat === null || lng === null) {
+    return null;
+  }
+  const label = PIN_LABELS[alert.type] ?? 'Happened here';
+  return (
+    <AppMap
+      accessibilityLabel="Map of where it happened"
+      initialCoordinates={[{ lat, lng }]}
+      isInteractive={false}
+      style={styles.map}
+    >
+      {route && <RouteLine points={route.polyline} color={route.color} />}
+      <PinMarker
+        coordinate={{ lat, lng }}
+        color={colors.critical}
+        label={label}
+        accessibilityLabel={label}
+      />
+    </AppMap>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: ALERT_MAP_HEIGHT, borderRadius: radii.card },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+
+import { VEHICLE_ICONS } from '../../components/vehicleIcons';
+import { getVehicleStatus, VEHICLE_STATUS_STYLES } from '../../helpers/vehicleStatus';
+import { useCallPhone } from '../../hooks/useCallPhone';
+import { type Formatters, useFormatters } from '../../hooks/useFormatters';
+import { useMode } from '../../hooks/useMode';
+import { useServerTime } from '../../hooks/useServerTime';
+import { useVehicle } from '../../hooks/useVehicle';
+import type { Vehicle } from '../../services/types';
+import { LinkCard } from './LinkCard';
+
+const STATUS_INTERVAL_MS = 10_000;
+
+interface AlertVehicleProps {
+  vehicleId: string;
+}
+
+/** The vehicle as it is now, with the ways to reach it. */
+export function AlertVehicle({ vehicleId }: AlertVehicleProps) {
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const callPhone = useCallPhone();
+  const { setMode } = useMode();
+  const vehicle = useVehicle(vehicleId);
+  const serverTimeMs = useServerTime(STATUS_INTERVAL_MS);
+  if (!vehicle) {
+    return null;
+  }
+  const { driverPhone } = vehicle;
+  const status = getVehicleStatus(vehicle, serverTimeMs);
+  const statusText = formatStatus({ ...vehicle, status }, formatters);
+
+  const openVehicle = () => {
+    setMode(vehicle.mode);
+    navigation.navigate('VehicleTrack', { vehicleId });
+  };
+
+  return (
+    <>
+      <LinkCard
+        icon={VEHICLE_ICONS[vehicle.mode]}
+        tone={VEHICLE_STATUS_STYLES[status].tone}
+        title={vehicle.label}
+        subtitle={statusText}
+        actionLabel="Go to vehicle"
+        onPress={openVehicle}
+      />
+      {driverPhone && (
+        <LinkCard
+          icon={Phone}
+          tone="accent"
+          title={vehicle.driverName ?? 'Driver'}
+          subtitle={driverPhone}
+          actionLabel="Call driver"
+          onPress={() => callPhone(driverPhone)}
+        />
+      )}
+    </>
+  );
+}
+
+function formatStatus({ status, speedKmh, lastUpdate }: Vehicle, formatters: Formatters): string {
+  if (status === 'offline') {
+    return lastUpdate ? `Last seen ${formatters.formatDateTime(lastUpdate)}` : 'Never reported';
+  }
+  return status === 'moving' ? `Now ${formatters.formatSpeed(speedKmh)}` : 'Now idle';
+}
