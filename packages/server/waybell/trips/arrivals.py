@@ -8,15 +8,13 @@ from waybell.fleet.models import Stop
 from waybell.fleet.plans import RunOccurrence
 from waybell.fleet.timetable import get_timetable
 from waybell.trips.matching.plans import get_day_range
-from waybell.trips.models import StopEvent, StopState, Trip, TripState, convert_to_datetime
+from waybell.trips.models import MAX_TRIP_DURATION, StopEvent, StopState, Trip, TripState, convert_to_datetime
 from waybell.trips.records import load_stop_events
 from waybell.trips.serializers import ArrivalState
 
 MAX_ENDED_TRIP_COUNT = 20
 # A run that has not started is no longer expected this long after its planned time.
 MAX_OVERDUE = timedelta(minutes=45)
-# No trip lasts longer, so this bounds the search for active trips.
-MAX_TRIP_DURATION = timedelta(days=2)
 
 
 @dataclass(slots=True)

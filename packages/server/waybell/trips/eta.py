@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
+from waybell.fleet.movement import Fix
 from waybell.trips.matching.plans import TripPlan
 from waybell.trips.matching.state import TrackedTrip
 
@@ -70,6 +71,17 @@ def compute_delay_seconds(trip: TrackedTrip, plan: TripPlan, timestamp: float) -
         return round((trip.arrival_times[-1] or timestamp) - plan.planned_times[-1])
     start_time, end_time = plan.planned_times[trip.next_stop_index - 1 : trip.next_stop_index + 1]
     return round(timestamp - start_time - _get_segment_fraction(trip, plan) * (end_time - start_time))
+
+
+def update_estimates(trip: TrackedTrip, plan: TripPlan | None, last_fix: Fix) -> None:
+    """Set the trip's next stop, the arrival time there, and its delay."""
+    if plan is None or trip.next_stop_index == len(plan.route.stops):
+        trip.next_stop_id = trip.eta_next_stop = trip.delay_seconds = None
+        return
+    arrival_time = estimate_next_arrival(trip, plan, last_fix.timestamp)
+    trip.next_stop_id = plan.route.stops[trip.next_stop_index].id
+    trip.eta_next_stop = None if arrival_time is None else round(arrival_time)
+    trip.delay_seconds = compute_delay_seconds(trip, plan, last_fix.timestamp)
 
 
 def _get_segment_fraction(trip: TrackedTrip, plan: TripPlan) -> float:

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from django.db import models
@@ -7,9 +7,12 @@ from django.db.models.functions import Upper
 
 from waybell.accounts.models import Organization, OrganizationScopedModel
 from waybell.fleet.models import Route, ScheduledRun, Stop, Vehicle
+from waybell.fleet.plans import StopPlan
 from waybell.trips.matching.state import MatcherState, TrackedTrip, decode_state
 
 MAX_STUDENT_REF_LENGTH = 64
+# Bounds searches for the trips that are under way at a given time.
+MAX_TRIP_DURATION = timedelta(days=2)
 
 
 class TripState(models.TextChoices):
@@ -109,6 +112,9 @@ class Trip(OrganizationScopedModel):
     def get_tracked_trip(self) -> TrackedTrip | None:
         state = self.get_matcher_state()
         return state.trip if state else None
+
+    def get_stops(self) -> list[StopPlan]:
+        return [StopPlan(UUID(stop_id), name, lat, lng) for stop_id, name, lat, lng, _ in self.stops]
 
     def get_stop_events(self) -> list[StopEvent]:
         tracked_trip = self.get_tracked_trip()

@@ -4,7 +4,7 @@ from waybell.fleet.movement import Fix
 from waybell.trips.matching.following import STOP_RADIUS_METERS, append_arrival, confirm_arrivals, is_moving
 from waybell.trips.matching.line import RouteLine, interpolate_visit_time, measure_meters
 from waybell.trips.matching.plans import TripPlan
-from waybell.trips.matching.state import TrackedTrip
+from waybell.trips.matching.state import MatcherState, TrackedTrip
 
 # A vehicle has parked if it stays within this radius for this long. Traffic lights and stops take less.
 PARKING_RADIUS_METERS = 100
@@ -26,6 +26,13 @@ def compute_deadline(trip: TrackedTrip, plan: TripPlan | None, last_fix: Fix) ->
         return last_fix.timestamp + (ABANDON_SECONDS if is_moving(last_fix) else PARKING_SECONDS)
     planned_times = plan.planned_times[trip.next_stop_index :]
     return max([trip.progress_at, *planned_times[:1]]) + ABANDON_SECONDS
+
+
+def is_overdue(state: MatcherState, plan: TripPlan | None, timestamp: float) -> bool:
+    trip = state.trip
+    if trip is None or trip.is_expired:
+        return False
+    return timestamp > compute_deadline(trip, plan, state.last_fix or trip.matched_fix)
 
 
 def is_nearly_complete(trip: TrackedTrip, line: RouteLine) -> bool:

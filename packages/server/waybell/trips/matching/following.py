@@ -48,7 +48,7 @@ def advance_to_distance(
     trip: TrackedTrip, line: RouteLine, fix: Fix, distance_meters: float, *, is_detour: bool
 ) -> None:
     """Pass the stops up to distance_meters. After a detour, those that the vehicle did not come near are skipped."""
-    unconfirmed_times = {index: timestamp for index, timestamp in trip.unconfirmed_arrivals}
+    unconfirmed_times = dict(trip.unconfirmed_arrivals)
     advance_meters = distance_meters - trip.progress_meters
     elapsed_seconds = fix.timestamp - trip.matched_fix.timestamp
     for index in range(
@@ -72,7 +72,7 @@ def append_arrival(trip: TrackedTrip, timestamp: float | None) -> None:
 
 def confirm_arrivals(trip: TrackedTrip, last_stop_index: int) -> None:
     """Pass the stops up to last_stop_index, skipping those that the vehicle did not come near."""
-    unconfirmed_times = {index: timestamp for index, timestamp in trip.unconfirmed_arrivals}
+    unconfirmed_times = dict(trip.unconfirmed_arrivals)
     for index in range(trip.next_stop_index, last_stop_index + 1):
         append_arrival(trip, unconfirmed_times.get(index))
     trip.unconfirmed_arrivals.clear()
@@ -140,7 +140,7 @@ def _find_reached_stop(trip: TrackedTrip, line: RouteLine, previous_fix: Fix, fi
     is_on_path = path_meters <= GRID_DETOUR_RATIO * measure_meters(previous_fix, fix) + STOP_RADIUS_METERS
     if is_on_path and (next_index + 1 in near_indexes or _has_continued_from(line, next_index, fix, fraction=1)):
         timestamp = interpolate_visit_time(previous_fix, stops[next_index], fix)
-        trip.unconfirmed_arrivals.append([next_index, int(timestamp)])
+        trip.unconfirmed_arrivals.append((next_index, int(timestamp)))
         return next_index
 
     # The road to the next stop can lead past a later one, so being near a later stop is not enough.
@@ -167,7 +167,7 @@ def _record_unconfirmed_arrivals(trip: TrackedTrip, line: RouteLine, previous_fi
         # The stop that the vehicle has just left can occur again later in the route.
         is_revisit = index > trip.next_stop_index and _is_at_previous_stop(trip, line, index)
         if index not in recorded_indexes and not is_revisit:
-            trip.unconfirmed_arrivals.append([index, int(timestamp)])
+            trip.unconfirmed_arrivals.append((index, int(timestamp)))
 
 
 def _is_at_previous_stop(trip: TrackedTrip, line: RouteLine, stop_index: int) -> bool:

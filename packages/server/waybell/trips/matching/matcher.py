@@ -1,6 +1,6 @@
 """The state machine that turns one vehicle's fixes into trips. It does no I/O and reads no clock."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from typing import NamedTuple
 
 from waybell.fleet.movement import Fix
@@ -13,9 +13,16 @@ from waybell.trips.matching.ending import (
 )
 from waybell.trips.matching.following import advance_to_distance, follow_route, is_moving
 from waybell.trips.matching.line import measure_meters
-from waybell.trips.matching.plans import TripPlan
+from waybell.trips.matching.plans import RunKey, TripPlan
 from waybell.trips.matching.replanning import align_arrival_times, replan_trip
-from waybell.trips.matching.starting import WAITING_RADIUS_METERS, Start, VehicleContext, create_trip, find_start
+from waybell.trips.matching.starting import (
+    WAITING_RADIUS_METERS,
+    RunClaim,
+    Start,
+    VehicleContext,
+    create_trip,
+    find_start,
+)
 from waybell.trips.matching.state import MatcherState, TrackedTrip
 
 RECENT_FIX_SPACING_METERS = 75
@@ -55,6 +62,10 @@ class Matcher:
     def plan(self) -> TripPlan | None:
         return self.context.catalog.get_trip_plan(self.state.trip) if self.state.trip else None
 
+    @property
+    def active_trip(self) -> TrackedTrip | None:
+        return self.state.trip if self.state.trip and not self.state.trip.is_expired else None
+
     def process_fix(self, fix: Fix) -> None:
         state, previous_fix = self.state, self.state.last_fix
         if previous_fix is not None and fix.timestamp <= previous_fix.timestamp:
@@ -85,10 +96,21 @@ class Matcher:
         else:
             self._end_trip(trip, is_completed=False, ended_at=(last_fix or trip.matched_fix).timestamp)
 
+    def expire_trip(self) -> None:
+        """Abandon the current trip because no fix arrived, but let buffered fixes continue it later."""
+        trip = self.state.trip
+        self.abandon_trip()
+        if trip is not None and trip.has_departed:
+            trip.is_expired = True
+            self.state.trip = trip
+
     def _continue_trip(self, previous_fix: Fix, fix: Fix) -> bool:
         """Advance or end the current trip. Return whether it continues and fix is on its route."""
         trip, plan = self.state.trip, self.plan
         if trip is None:
+            return False
+        if trip.is_expired and fix.timestamp > compute_deadline(trip, plan, previous_fix):
+            self.state.trip = None
             return False
         trip.is_expired = False
         if plan is None:
@@ -151,13 +173,23 @@ class Matcher:
         else:
             min_join_meters = MIN_JOIN_METERS
         fixes = [*self.state.recent_fixes[:-1], fix]
-        start = find_start(self.context, fixes, min_join_meters=min_join_meters, current_trip_id=trip and trip.id)
+        start = find_start(replace(self.context, find_claims=self._find_claims), fixes, min_join_meters)
         if start is None:
             return
         if trip is not None and plan is not None and is_under_way:
             self._change_course(trip, plan, start)
         else:
             self._start_trip(start)
+
+    def _find_claims(self, run_key: RunKey) -> list[RunClaim]:
+        """Return the claims of trips other than the current one, including those that ended since the last save."""
+        own_ids = {item.trip.id for item in self.ended_trips} | ({self.state.trip.id} if self.state.trip else set())
+        claims = [claim for claim in self.context.find_claims(run_key) if claim.trip_id not in own_ids]
+        return claims + [
+            RunClaim(item.trip.id, has_departed=True, is_completed=True)
+            for item in self.ended_trips
+            if item.is_completed and item.plan and item.plan.run_key == run_key
+        ]
 
     def _change_course(self, trip: TrackedTrip, plan: TripPlan, start: Start) -> None:
         """Handle a vehicle that has left its trip's route, and is at another place that one of its routes explains."""

@@ -49,3 +49,8 @@ def _relocate_trip(trip: TrackedTrip, previous_stop_ids: Sequence[UUID], plan: T
         trip.arrival_times = [*arrival_times, *[None] * skipped_count]
     trip.progress_meters = trip.checkpoint_meters = distance_meters
     trip.unconfirmed_arrivals.clear()
+
+
+def is_plan_outdated(trip: TrackedTrip, plan: TripPlan | None) -> bool:
+    """plan is what the catalog now has for the trip's route and run."""
+    return trip.plan_checksum != (plan.checksum if plan else 0)

@@ -81,9 +81,7 @@ class Start(NamedTuple):
     path: Path
 
 
-def find_start(
-    context: VehicleContext, fixes: Sequence[Fix], *, min_join_meters: float, current_trip_id: UUID | None
-) -> Start | None:
+def find_start(context: VehicleContext, fixes: Sequence[Fix], min_join_meters: float) -> Start | None:
     """Return the cheapest explanation of fixes, of which the last is the current one.
 
     min_join_meters is the distance that the vehicle must have followed a route to join it after the first stop.
@@ -97,7 +95,7 @@ def find_start(
             cost = _compute_run_cost(context.vehicle_id, plan, path)
             if cost is not None:
                 cost += path.offset_meters * OFFSET_COST_PER_METER + (0 if path.is_from_first_stop else MID_ROUTE_COST)
-                choices.append(_apply_claims(context, Start(plan, path), cost, current_trip_id))
+                choices.append(_apply_claims(context, Start(plan, path), cost))
     available_choices = [choice for choice in choices if choice[0] < float("inf")]
     # Setting off is stronger evidence than standing near another route's first stop.
     best_choice = min(available_choices, key=lambda choice: (choice[1].path.is_waiting, choice[0]), default=None)
@@ -259,14 +257,12 @@ def _compute_run_cost(vehicle_id: UUID, plan: TripPlan, path: Path) -> float | N
     return time_cost + (0 if is_own_run else OTHER_VEHICLE_RUN_COST if is_other_vehicle_run else UNASSIGNED_RUN_COST)
 
 
-def _apply_claims(
-    context: VehicleContext, start: Start, cost: float, current_trip_id: UUID | None
-) -> tuple[float, Start]:
+def _apply_claims(context: VehicleContext, start: Start, cost: float) -> tuple[float, Start]:
     """Adjust the choice for other trips on its run. An infinite cost excludes it."""
     plan, path = start
     if plan.run_key is None or plan.occurrence is None:
         return cost, start
-    claims = [claim for claim in context.find_claims(plan.run_key) if claim.trip_id != current_trip_id]
+    claims = context.find_claims(plan.run_key)
     is_completed = any(claim.is_completed for claim in claims)
     if not claims or (plan.occurrence.vehicle_id == context.vehicle_id and not is_completed):
         return cost, start

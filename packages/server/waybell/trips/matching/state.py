@@ -36,8 +36,8 @@ class TrackedTrip:
     checkpoint_meters: float = 0
     # One entry for each stop that is behind the vehicle: the arrival time, or None if it was skipped.
     arrival_times: list[int | None] = field(default_factory=list)
-    # [stop index, time] of the pending stops that the vehicle has come near without a match to the route.
-    unconfirmed_arrivals: list[list[int]] = field(default_factory=list)
+    # The stop index and the time for each of the pending stops that the vehicle has come near without a match to the route.
+    unconfirmed_arrivals: list[tuple[int, int]] = field(default_factory=list)
     # True from a transfer until the new vehicle reaches the route.
     is_awaiting_vehicle: bool = False
     # True if the trip was ended because no fix arrived. Buffered fixes can still continue it.
@@ -62,6 +62,8 @@ class MatcherState:
     # The latest fixes that no route explains, thinned by distance. A trip's start is searched for in them.
     recent_fixes: list[Fix] = field(default_factory=list)
     trip: TrackedTrip | None = None
+    # The time of the earliest late fix that the vehicle's trips do not yet reflect.
+    unmatched_since: float | None = None
 
 
 def encode_state(state: MatcherState) -> str:
