@@ -8,7 +8,7 @@ import { useTheme } from '../../../theme';
 import type { FleetSampler } from '../fleet/FleetSampler';
 import { countByStatus, type FleetFilter } from '../fleet/snapshots';
 import { useFleetSelector } from '../fleet/useFleetSelector';
-import { RouteFilterChip } from './RouteFilterChip';
+import { RouteFilterChip } from '../../../components/RouteFilterChip';
 
 const STATUSES: VehicleStatus[] = ['moving', 'idle', 'offline'];
 
@@ -34,7 +34,7 @@ export function FilterChips({ sampler, filter, onChange }: FilterChipsProps) {
 
   return (
     <ChipRow>
-      <RouteFilterChip
+      <RouteFilterChip isFloating
         routeId={filter.routeId}
         onChange={routeId => onChange({ ...filter, routeId })}
       />
