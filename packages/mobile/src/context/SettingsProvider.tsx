@@ -5,8 +5,8 @@ import { usePlatform } from '../hooks/usePlatform';
 import { loadValue, saveValue } from '../services/jsonStorage';
 import { SettingsContext } from './contexts';
 
-const SETTINGS_KEY = 'settings';
-const SETTINGS_FORMAT_VERSION = 1;
+export const SETTINGS_KEY = 'settings';
+export const SETTINGS_FORMAT_VERSION = 1;
 
 interface SettingsProviderProps {
   children: ReactNode;

@@ -29,10 +29,10 @@ interface Credentials {
 const credentialsSchema = Joi.object<Credentials>({
   email: Joi.string()
     .trim()
-    .email({ tlds: { allow: false } })
+    .pattern(/^\S+@\S+$/)
     .messages({
       'string.empty': 'Enter your e-mail.',
-      'string.email': 'Enter an e-mail such as name@example.org.',
+      'string.pattern.base': 'Enter an e-mail such as name@example.org.',
     }),
   password: Joi.string().messages({ 'string.empty': 'Enter your password.' }),
 });

@@ -9,14 +9,14 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 10_000;
-const GARBAGE_COLLECTION_TIME_MS = 24 * 60 * 60 * 1000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
-        gcTime: GARBAGE_COLLECTION_TIME_MS,
+        // Data stays available for offline use. Restoring the cache drops the oldest queries.
+        gcTime: Infinity,
         // A query without cached data fails when offline, where a paused one would load forever.
         networkMode: 'always',
         // The live connection refetches on resume and on reconnect.

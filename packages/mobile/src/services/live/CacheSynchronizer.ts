@@ -1,4 +1,4 @@
-import { type QueryClient, QueryObserver } from '@tanstack/react-query';
+import { type QueryClient, type QueryKey, QueryObserver } from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/apiClient';
 import { getRoutesQuery, getSitesQuery, getStopsQuery } from '../directoryQueries';
@@ -53,10 +53,7 @@ export class CacheSynchronizer {
   }
 
   async refetchAll(): Promise<void> {
-    await Promise.all([
-      this.options.queryClient.invalidateQueries(),
-      this.options.refreshAccount(),
-    ]);
+    await Promise.all([this.invalidateQueries(), this.options.refreshAccount()]);
   }
 
   async refetchResources(resources: ResourceName[]): Promise<void> {
@@ -77,7 +74,17 @@ export class CacheSynchronizer {
   private refetchResource(resource: ResourceName): Promise<void> {
     return resource === 'me' || resource === 'org'
       ? this.options.refreshAccount()
-      : this.options.queryClient.invalidateQueries({ queryKey: [resource] });
+      : this.invalidateQueries([resource]);
+  }
+
+  private async invalidateQueries(queryKey?: QueryKey): Promise<void> {
+    const { queryClient } = this.options;
+    // Invalidation joins a first load that is in flight, although its response may predate the change.
+    await queryClient.refetchQueries(
+      { queryKey, fetchStatus: 'fetching', predicate: query => query.state.data === undefined },
+      { cancelRefetch: false },
+    );
+    await queryClient.invalidateQueries({ queryKey });
   }
 
   /** Refetches the trip queries whose key names the trip that started or ended, or its vehicle. */

@@ -113,8 +113,16 @@ export class LiveSync {
   }
 
   private async refetchAll(): Promise<void> {
-    await this.options.synchronizer.refetchAll();
-    this.updateStatusAfterRefetch();
+    const { queryClient, statusStore, synchronizer } = this.options;
+    const getErrorCount = () => queryClient.getQueryState(queryKeys.vehicles)?.errorUpdateCount;
+    const previousErrorCount = getErrorCount();
+    await synchronizer.refetchAll();
+    if (this.isSocketReady && getErrorCount() === previousErrorCount) {
+      statusStore.setState({ isOnline: true });
+      this.setStatus('live');
+    } else {
+      this.setStatus(statusStore.getState().isOnline ? 'reconnecting' : 'offline');
+    }
   }
 
   private async repairCache(): Promise<void> {
@@ -124,17 +132,6 @@ export class LiveSync {
       await this.options.synchronizer.refetchResources(FAST_CHANGING_RESOURCES);
     } else {
       await this.refetchAll();
-    }
-  }
-
-  private updateStatusAfterRefetch(): void {
-    const { queryClient, statusStore } = this.options;
-    const hasSucceeded = queryClient.getQueryState(queryKeys.vehicles)?.status === 'success';
-    if (hasSucceeded && this.isSocketReady) {
-      statusStore.setState({ isOnline: true });
-      this.setStatus('live');
-    } else {
-      this.setStatus(statusStore.getState().isOnline ? 'reconnecting' : 'offline');
     }
   }
 

@@ -8,6 +8,7 @@ import { readData } from '../api/readData';
 import { reportStorageError } from '../jsonStorage';
 import { OrganizationScope } from '../OrganizationScope';
 import { serverClock } from '../serverClock';
+import type { Me, Organization } from '../types';
 import { type Account, fetchAccount, findOrganization } from './account';
 import { Authenticator, type SessionEndReason } from './Authenticator';
 import type { Session } from './Session';
@@ -95,7 +96,22 @@ export class SessionManager {
     }
   }
 
-  updateAccount(update: (account: Account) => Account): void {
+  updateMe(userId: string, changes: Partial<Me>): void {
+    this.updateAccount(account =>
+      account.me.id === userId ? { ...account, me: { ...account.me, ...changes } } : account,
+    );
+  }
+
+  updateOrganization(organization: Organization): void {
+    this.updateAccount(account => ({
+      ...account,
+      organizations: account.organizations.map(other =>
+        other.id === organization.id ? organization : other,
+      ),
+    }));
+  }
+
+  private updateAccount(update: (account: Account) => Account): void {
     const session = this.store.getState();
     if (!('account' in session)) {
       return;

@@ -1,0 +1,26 @@
+// Packages that publish ES modules or Flow, which Jest cannot load untransformed.
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@notifee',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'react-error-boundary',
+  'supercluster',
+  'kdbush',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  // Node's Request and Response read their bodies through these.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+  testTimeout: 30_000,
+};

@@ -1,0 +1,29 @@
+import { configure } from '@testing-library/react-native';
+
+import { serverClock } from '../services/serverClock';
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+// The native provider renders nothing until it has measured the window.
+jest.mock('react-native-safe-area-context', () => {
+  const library = jest.requireActual('react-native-safe-area-context');
+  const { createElement } = jest.requireActual('react');
+  const initialMetrics = {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  };
+  return {
+    ...library,
+    SafeAreaProvider: (props: object) =>
+      createElement(library.SafeAreaProvider, { ...props, initialMetrics }),
+  };
+});
+
+configure({ asyncUtilTimeout: 5000 });
+
+afterEach(() => {
+  serverClock.setState({ offsetMs: 0 });
+});
