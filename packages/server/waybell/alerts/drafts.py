@@ -5,7 +5,7 @@ Two drafts of one episode have the same key, and the database keeps only the fir
 
 from collections.abc import Collection
 from datetime import date, datetime
-from typing import TYPE_CHECKING, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
 from django.template.defaultfilters import pluralize
@@ -16,9 +16,7 @@ from waybell.accounts.models import User
 from waybell.alerts.models import Alert, AlertDetails, AlertType
 from waybell.fleet.models import Document, DocumentSubject, Vehicle
 from waybell.fleet.plans import RunOccurrence
-
-if TYPE_CHECKING:
-    from waybell.trips.models import Trip
+from waybell.trips.models import Trip
 
 
 class Incident(NamedTuple):
@@ -131,7 +129,7 @@ def build_trip_not_started_draft(
     )
 
 
-def build_student_not_alighted_draft(trip: "Trip", *, student_refs: Collection[str]) -> Alert:
+def build_student_not_alighted_draft(trip: Trip, *, student_refs: Collection[str]) -> Alert:
     """trip has ended."""
     student_count = len(student_refs)
     lat, lng = trip.trace[-1][:2] if trip.trace else (None, None)

@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from django.core.mail import EmailMessage
 from django.db import transaction
@@ -14,7 +15,6 @@ from waybell.alerts.models import (
     URGENT_TYPES,
     Alert,
     AlertEmail,
-    AlertSettings,
     AlertStatus,
     get_default_email_types,
 )
@@ -43,29 +43,12 @@ def enqueue_alert_emails(*, alerts: Sequence[Alert], now: datetime) -> None:
     AlertEmail.objects.bulk_create(emails)
 
 
-@transaction.atomic
-def escalate_urgent_alerts(*, settings: AlertSettings, now: datetime) -> None:
-    """Queue each urgent alert that is still open after the timeout for all admins, once."""
-    overdue_alerts = Alert.objects.filter(
-        organization_id=settings.organization_id,
-        type__in=URGENT_TYPES,
-        status=AlertStatus.OPEN,
-        ended_at=None,
-        escalated_at=None,
-        created_at__lte=now - timedelta(minutes=settings.escalation_minutes),
-    )
-    locked_alerts = overdue_alerts.select_for_update(no_key=True, skip_locked=True)
-    alert_ids = list(locked_alerts.values_list("id", flat=True))
-    if not alert_ids:
-        return
-    Alert.objects.filter(id__in=alert_ids).update(escalated_at=now)
-    admin_ids = Membership.objects.filter(
-        organization_id=settings.organization_id, role=Role.ADMIN, user__is_active=True
-    ).values_list("user_id", flat=True)
+def enqueue_escalation_emails(*, organization_id: UUID, alerts: Sequence[Alert], now: datetime) -> None:
+    admins = Membership.objects.filter(organization_id=organization_id, role=Role.ADMIN, user__is_active=True)
     AlertEmail.objects.bulk_create(
-        AlertEmail(alert_id=alert_id, recipient_id=user_id, is_escalation=True, next_attempt_at=now)
-        for alert_id in alert_ids
-        for user_id in admin_ids
+        AlertEmail(alert=alert, recipient_id=admin.user_id, is_escalation=True, next_attempt_at=now)
+        for alert in alerts
+        for admin in admins
     )
 
 

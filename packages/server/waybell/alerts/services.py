@@ -11,8 +11,8 @@ from django.utils import timezone
 
 from waybell.accounts.models import Organization, User
 from waybell.alerts.errors import InvalidStatusTransitionError
-from waybell.alerts.mail import enqueue_alert_emails
-from waybell.alerts.models import Alert, AlertDetails, AlertStatus
+from waybell.alerts.mail import enqueue_alert_emails, enqueue_escalation_emails
+from waybell.alerts.models import URGENT_TYPES, Alert, AlertDetails, AlertSettings, AlertStatus
 from waybell.alerts.serializers import AlertSerializer
 from waybell.core.changes import publish_changes
 
@@ -111,11 +111,31 @@ def update_alert_status(*, alert_id: UUID, status: str, user: User, now: datetim
     return alert
 
 
+@transaction.atomic
+def escalate_urgent_alerts(*, settings: AlertSettings, now: datetime) -> None:
+    """E-mail all admins, once, about each urgent alert that is still open after the timeout."""
+    overdue_alerts = Alert.objects.filter(
+        organization_id=settings.organization_id,
+        type__in=URGENT_TYPES,
+        status=AlertStatus.OPEN,
+        ended_at=None,
+        escalated_at=None,
+        created_at__lte=now - timedelta(minutes=settings.escalation_minutes),
+    )
+    alerts = list(overdue_alerts.select_for_update(no_key=True, skip_locked=True))
+    for alert in alerts:
+        alert.escalated_at = now
+        alert.version += 1
+        alert.save(update_fields=["escalated_at", "version"])
+    enqueue_escalation_emails(organization_id=settings.organization_id, alerts=alerts, now=now)
+    publish_alerts(alerts)
+
+
 def publish_alerts(alerts: Sequence[Alert]) -> None:
     alerts_by_organization = defaultdict(list)
     for alert in alerts:
         alerts_by_organization[alert.organization_id].append(alert)
     for organization in Organization.objects.filter(id__in=alerts_by_organization):
         with timezone.override(organization.zone):
-            records = AlertSerializer(alerts_by_organization[organization.id], many=True).data
+            records = AlertSerializer.serialize_many(alerts_by_organization[organization.id])
         publish_changes(organization.id, alerts=records)

@@ -3,12 +3,12 @@ import Phone from 'lucide-react-native/icons/phone';
 
 import { VEHICLE_ICONS } from '../../components/vehicleIcons';
 import { getVehicleStatus, VEHICLE_STATUS_STYLES } from '../../helpers/vehicleStatus';
-import { useCallPhone } from '../../hooks/useCallPhone';
 import { type Formatters, useFormatters } from '../../hooks/useFormatters';
 import { useMode } from '../../hooks/useMode';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useVehicle } from '../../hooks/useVehicle';
 import type { Vehicle } from '../../services/types';
+import { useCallDriver } from '../vehicles/useCallDriver';
 import { LinkCard } from './LinkCard';
 
 const STATUS_INTERVAL_MS = 10_000;
@@ -21,14 +21,13 @@ interface AlertVehicleProps {
 export function AlertVehicle({ vehicleId }: AlertVehicleProps) {
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const callPhone = useCallPhone();
   const { setMode } = useMode();
   const vehicle = useVehicle(vehicleId);
+  const callDriver = useCallDriver(vehicle);
   const serverTimeMs = useServerTime(STATUS_INTERVAL_MS);
   if (!vehicle) {
     return null;
   }
-  const { driverPhone } = vehicle;
   const status = getVehicleStatus(vehicle, serverTimeMs);
   const statusText = formatStatus({ ...vehicle, status }, formatters);
 
@@ -47,14 +46,14 @@ export function AlertVehicle({ vehicleId }: AlertVehicleProps) {
         actionLabel="Go to vehicle"
         onPress={openVehicle}
       />
-      {driverPhone && (
+      {callDriver && (
         <LinkCard
           icon={Phone}
           tone="accent"
           title={vehicle.driverName ?? 'Driver'}
-          subtitle={driverPhone}
+          subtitle={vehicle.driverPhone ?? ''}
           actionLabel="Call driver"
-          onPress={() => callPhone(driverPhone)}
+          onPress={callDriver}
         />
       )}
     </>

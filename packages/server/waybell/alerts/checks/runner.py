@@ -13,8 +13,8 @@ from waybell.alerts.checks.lockouts import check_lockouts
 from waybell.alerts.checks.runs import check_late_starts
 from waybell.alerts.checks.silence import check_silence
 from waybell.alerts.episodes import expire_episodes
-from waybell.alerts.mail import escalate_urgent_alerts
 from waybell.alerts.models import AlertSettings, CheckState
+from waybell.alerts.services import escalate_urgent_alerts
 from waybell.fleet.timetable import get_timetable
 
 logger = logging.getLogger(__name__)

@@ -28,7 +28,7 @@ LATE_START_WINDOW = timedelta(hours=12)
 
 
 def find_unstarted_runs(context: CheckContext) -> list[RunOccurrence]:
-    """Return the overdue runs that have a vehicle and no trip, by planned start."""
+    """Return the overdue runs that have a vehicle and have not departed, by planned start."""
     threshold = timedelta(minutes=context.settings.trip_not_started_minutes)
     window_start = context.now - threshold - SHORT_RUN_WINDOW
     overdue_runs = [
@@ -40,6 +40,7 @@ def find_unstarted_runs(context: CheckContext) -> list[RunOccurrence]:
     ]
     started_runs = set(
         Trip.objects.filter(
+            has_departed=True,
             run_id__in=[occurrence.run.id for occurrence in overdue_runs],
             service_date__in={occurrence.service_date for occurrence in overdue_runs},
         ).values_list("run_id", "service_date")
@@ -94,6 +95,7 @@ def check_late_starts(context: CheckContext) -> None:
     changes = {}
     alerts_by_run = {parse_run_episode_key(alert.episode_key): alert for alert in alerts}
     trips = Trip.objects.filter(
+        has_departed=True,
         run_id__in={run_id for run_id, _ in alerts_by_run},
         service_date__in={service_date for _, service_date in alerts_by_run},
     )

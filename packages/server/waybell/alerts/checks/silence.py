@@ -76,7 +76,11 @@ def measure_silence(context: CheckContext, timeout: timedelta) -> Silence:
 
 
 def build_signal_lost_drafts(states: Sequence[VehicleState]) -> list[Alert]:
-    trips = Trip.objects.only("route_id", "route_name").in_bulk([state.current_trip_id for state in states])
+    trips = (
+        Trip.objects.filter(has_departed=True)
+        .only("route_id", "route_name")
+        .in_bulk([state.current_trip_id for state in states])
+    )
     signal_lost_drafts = []
     for state in states:
         trip = trips.get(state.current_trip_id)
