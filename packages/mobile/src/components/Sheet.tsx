@@ -1,33 +1,27 @@
 import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useImperativeHandle, useRef, useState, type Ref } from 'react';
 
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { SheetBackground } from './SheetBackground';
 import { SheetHandle } from './SheetHandle';
 
 interface SheetProps extends BottomSheetProps {
   ref?: Ref<BottomSheet | null>;
+  snapPoints: (string | number)[];
 }
 
 /** The persistent sheet over a map. Above its initial index, Android's back button lowers it first. */
 export function Sheet({ ref, index: initialIndex = 0, onChange, ...sheetProps }: SheetProps) {
   const sheetRef = useRef<BottomSheet>(null);
   const [isRaised, setIsRaised] = useState(false);
-  const isFocused = useIsFocused();
+  const snapPointCount = sheetProps.snapPoints.length;
+  const renderHandle = useCallback(
+    () => <SheetHandle snapPointCount={snapPointCount} />,
+    [snapPointCount],
+  );
 
   useImperativeHandle<BottomSheet | null, BottomSheet | null>(ref, () => sheetRef.current);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isRaised || !isFocused) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheetRef.current?.snapToIndex(initialIndex);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [initialIndex, isFocused, isRaised]);
+  useAndroidBack(isRaised, () => sheetRef.current?.snapToIndex(initialIndex));
 
   return (
     <BottomSheet
@@ -40,7 +34,7 @@ export function Sheet({ ref, index: initialIndex = 0, onChange, ...sheetProps }:
       animateOnMount={false}
       enableDynamicSizing={false}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      handleComponent={renderHandle}
       onChange={(index, position, type) => {
         setIsRaised(index > initialIndex);
         onChange?.(index, position, type);

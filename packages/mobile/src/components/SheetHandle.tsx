@@ -1,21 +1,22 @@
-import { useBottomSheet, type BottomSheetHandleProps } from '@gorhom/bottom-sheet';
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { Pressable, View } from 'react-native';
 
 import { createThemedStyles, radii } from '../theme';
 
-/** The drag handle. It is also a button, for users who cannot drag. */
-export function SheetHandle({ animatedIndex }: BottomSheetHandleProps) {
+interface SheetHandleProps {
+  snapPointCount: number;
+}
+
+/** The drag handle. A tap moves to the next snap point, for users who cannot drag. */
+export function SheetHandle({ snapPointCount }: SheetHandleProps) {
   const styles = useStyles();
-  const { collapse, expand } = useBottomSheet();
-
-  const toggleSheet = () => (animatedIndex.get() < 0.5 ? expand() : collapse());
-
+  const { animatedIndex, snapToIndex } = useBottomSheet();
   return (
     <Pressable
       role="button"
       aria-label="Expand or collapse panel"
       hitSlop={10}
-      onPress={toggleSheet}
+      onPress={() => snapToIndex((Math.round(animatedIndex.get()) + 1) % snapPointCount)}
       style={styles.handle}
     >
       <View style={styles.indicator} />

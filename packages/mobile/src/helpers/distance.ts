@@ -32,3 +32,11 @@ export function getBearingDeg(from: Point, to: Point): number {
 export function getPoint({ lat, lng }: { lat: number | null; lng: number | null }): Point | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
+
+/** Linear in degrees, which is accurate over a road segment. A fraction outside 0 to 1 extrapolates. */
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lng: from.lng + (to.lng - from.lng) * fraction,
+  };
+}

@@ -8,6 +8,8 @@ export interface Measurement {
   unit: string;
 }
 
+export const NO_MEASUREMENT: Measurement = { value: '–', unit: '' };
+
 /** Joins with a no-break space, so that a value never wraps away from its unit. */
 export function formatMeasurement({ value, unit }: Measurement): string {
   return unit ? `${value}\u00A0${unit}` : value;

@@ -1,3 +1,4 @@
+import type { Formatters } from '../hooks/useFormatters';
 import type { Vehicle } from '../services/types';
 
 /** What each mode calls a vehicle. */
@@ -17,4 +18,10 @@ export function formatVehicleCount(count: number, mode: Vehicle['mode']): string
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function formatLastSeen(lastUpdate: string | null, formatters: Formatters): string {
+  return lastUpdate === null
+    ? 'No position yet'
+    : `Last seen ${formatters.formatDateTime(lastUpdate)}`;
 }

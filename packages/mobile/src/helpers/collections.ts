@@ -1,0 +1,25 @@
+/** Groups items by key, in order of first appearance. Hermes has no Map.groupBy. */
+export function groupItems<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+/** Returns the records with these ids, in the same order, without the ids that are unknown. */
+export function getRecords<Item>(
+  ids: Iterable<string>,
+  recordsById: ReadonlyMap<string, Item>,
+): Item[] {
+  return Array.from(ids).flatMap(id => recordsById.get(id) ?? []);
+}

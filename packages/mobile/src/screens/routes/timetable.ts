@@ -1,0 +1,32 @@
+import { groupItems } from '../../helpers/collections';
+import type { Schedule } from '../../services/types';
+
+export interface TimetableRun {
+  runId: string;
+  runName: string;
+  vehicleId: string | null;
+  days: number[];
+  /** HH:mm */
+  startTime: string;
+  endTime: string;
+  /** In stop order. */
+  stopTimes: Schedule[];
+}
+
+/** Groups the API's flat stop times into runs, ordered by departure time. */
+export function groupSchedulesByRun(schedules: readonly Schedule[]): TimetableRun[] {
+  const inStopOrder = [...schedules].sort((first, second) => first.stopIndex - second.stopIndex);
+  const runs = [...groupItems(inStopOrder, schedule => schedule.runId).values()].map(stopTimes => {
+    const [{ runId, runName, vehicleId, days, plannedTime: startTime }] = stopTimes;
+    return {
+      runId,
+      runName,
+      vehicleId,
+      days,
+      startTime,
+      endTime: stopTimes.at(-1)?.plannedTime ?? startTime,
+      stopTimes,
+    };
+  });
+  return runs.sort((first, second) => first.startTime.localeCompare(second.startTime));
+}

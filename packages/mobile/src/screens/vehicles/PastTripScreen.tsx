@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { DetailSkeleton } from '../../components/DetailSkeleton';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { RemovedState } from '../../components/RemovedState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { TabStrip } from '../../components/TabStrip';
+import { joinDetails } from '../../helpers/wording';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMode } from '../../hooks/useMode';
+import type { RootScreenProps } from '../../navigation/types';
+import { useTrip } from '../../services/trips';
+import { AttendanceList } from './attendance/AttendanceList';
+import { TripReplay } from './past/TripReplay';
+import { getTripName } from './runs';
+
+const TABS = [
+  { value: 'replay', label: 'Replay' },
+  { value: 'attendance', label: 'Attendance' },
+] as const;
+
+export function PastTripScreen({ route: { params } }: RootScreenProps<'PastTrip'>) {
+  const { formatDay } = useFormatters();
+  const { mode } = useMode();
+  const tripQuery = useTrip(params.tripId);
+  const summary = tripQuery.data;
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('replay');
+
+  return (
+    <Screen hasBottomInset={tab !== 'replay'}>
+      <ScreenHeader
+        title={summary ? formatDay(summary.startedAt) : 'Past trip'}
+        subtitle={summary && joinDetails(summary.vehicleLabel, getTripName(summary))}
+      />
+      <QueryBoundary
+        query={tripQuery}
+        subject="this trip"
+        skeleton={<DetailSkeleton />}
+        notFound={<RemovedState noun="trip" />}
+      >
+        {trip => (
+          <>
+            {mode === 'school' && <TabStrip tabs={TABS} value={tab} onChange={setTab} />}
+            {tab === 'replay' ? (
+              <TripReplay key={trip.id} trip={trip} />
+            ) : (
+              <AttendanceList trip={trip} />
+            )}
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { Inset } from '../../../components/Inset';
+import { PullToRefresh } from '../../../components/PullToRefresh';
+import { QueryBoundary } from '../../../components/QueryBoundary';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SummaryCard } from '../../../components/SummaryCard';
+import { joinDetails, VEHICLE_NOUNS } from '../../../helpers/wording';
+import { useActiveTrip } from '../../../hooks/useActiveTrip';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRefresh } from '../../../hooks/useRefresh';
+import { getServerTime } from '../../../services/serverClock';
+import { useVehicleRuns } from '../../../services/trips';
+import type { Vehicle, VehicleRun } from '../../../services/types';
+import { spacing } from '../../../theme';
+import { findNextRun } from '../runs';
+import { RunStopLine } from '../RunStopLine';
+import { ActiveTripSchedule } from './ActiveTripSchedule';
+import { VehicleRunRow } from './VehicleRunRow';
+
+interface ScheduleTabProps {
+  vehicle: Vehicle;
+}
+
+/** The current trip or next run stop by stop, then the vehicle's other runs. */
+export function ScheduleTab({ vehicle }: ScheduleTabProps) {
+  const formatters = useFormatters();
+  const refresh = useRefresh();
+  const runsQuery = useVehicleRuns(vehicle.id);
+  const activeTrip = useActiveTrip(vehicle.id);
+  const routeTrip = activeTrip && activeTrip.stopCount > 0 ? activeTrip : undefined;
+
+  const renderRuns = (runs: VehicleRun[]) => {
+    const nextRun = routeTrip ? undefined : findNextRun(runs);
+    const otherRuns = runs.filter(run => run !== nextRun && run.runId !== routeTrip?.runId);
+    const todayKey = formatters.getDateKey(getServerTime());
+    const otherRunsToday = otherRuns.filter(run => run.serviceDate <= todayKey);
+    if (!routeTrip && runs.length === 0) {
+      return (
+        <EmptyState
+          icon={CalendarOff}
+          title="No scheduled runs"
+          message={`Runs assigned to this ${VEHICLE_NOUNS[vehicle.mode].singular} in the web console appear here.`}
+        />
+      );
+    }
+    return (
+      <>
+        {nextRun && (
+          <>
+            <Inset>
+              <SummaryCard
+                title={nextRun.runName}
+                subtitle={joinDetails(
+                  formatters.formatDay(nextRun.plannedStartAt),
+                  formatters.formatTimeRange(nextRun.plannedStartAt, nextRun.plannedEndAt),
+                )}
+                status={{ label: 'Next run', tone: 'accent' }}
+              />
+            </Inset>
+            <RunStopLine run={nextRun} />
+          </>
+        )}
+        {otherRunsToday.length > 0 && <SectionHeader title="Other runs today" />}
+        {otherRunsToday.map(run => (
+          <VehicleRunRow key={`${run.runId}:${run.serviceDate}`} run={run} />
+        ))}
+      </>
+    );
+  };
+
+  return (
+    <ScrollView
+      refreshControl={<PullToRefresh onRefresh={refresh} />}
+      contentContainerStyle={styles.content}
+    >
+      {routeTrip && <ActiveTripSchedule vehicle={vehicle} trip={routeTrip} />}
+      <QueryBoundary query={runsQuery} subject="today's runs" isCompact={routeTrip !== undefined}>
+        {renderRuns}
+      </QueryBoundary>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});
