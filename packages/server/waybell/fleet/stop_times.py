@@ -19,18 +19,21 @@ def format_stop_time(seconds: int) -> str:
     return f"{hours:02}:{minutes:02}"
 
 
-def interpolate_stop_times(times: Sequence[int | None], points: Sequence[tuple[float, float]]) -> list[int]:
-    """Replace each None in times with an estimate from the distances between the (lat, lng) points.
-
-    times must contain at least one value.
-    """
-    known_times = {index: value for index, value in enumerate(times) if value is not None}
-    if len(known_times) == len(times):
-        return list(known_times.values())
-
-    # The extra metre spaces stops evenly when they have the same coordinates.
+def measure_distances(points: Sequence[tuple[float, float]]) -> list[float]:
+    """Return the distance in meters from the first (lat, lng) point to each point, through those between."""
+    # The extra meter spaces stops evenly when they have the same coordinates.
     lengths = (compute_distance_meters(*start, *end) + 1 for start, end in pairwise(points))
-    distances = list(accumulate(lengths, initial=0.0))
+    return list(accumulate(lengths, initial=0.0))
+
+
+def interpolate_stop_times(times: Sequence[int | None], points: Sequence[tuple[float, float]]) -> list[int]:
+    """Replace each None in times with an estimate from the stops' (lat, lng) points. One time must be known."""
+    return interpolate_by_distance(times, measure_distances(points))
+
+
+def interpolate_by_distance(times: Sequence[int | None], distances: Sequence[float]) -> list[int]:
+    """Replace each None in times with an estimate from strictly increasing distances in meters."""
+    known_times = {index: value for index, value in enumerate(times) if value is not None}
     result = dict(known_times)
     for start, end in pairwise(known_times):
         pace = (known_times[end] - known_times[start]) / (distances[end] - distances[start])
