@@ -294,6 +294,223 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /ingest/attendance:
+    post:
+      operationId: ingest_attendance_create
+      description: Store a batch of scans. An invalid element is listed in rejections
+        and does not affect the others.
+      tags:
+      - ingest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScanBatchRequest'
+        required: true
+      security:
+      - ingestKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ingest/osmand/{key}:
+    get:
+      operationId: ingest_osmand_retrieve
+      description: Store one position from a phone tracker. An unusable position gets
+        200, and an unknown device 404.
+      parameters:
+      - in: query
+        name: alarm
+        schema:
+          type: string
+          minLength: 1
+        description: sos raises an alert.
+      - in: query
+        name: bearing
+        schema:
+          type: number
+          format: double
+        description: Also accepted as heading.
+      - in: query
+        name: id
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: Also accepted as deviceid.
+        required: true
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+        description: Also accepted as location=LAT,LON.
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+      - in: query
+        name: speed
+        schema:
+          type: number
+          format: double
+        description: In the key's speed unit, by default knots.
+      - in: query
+        name: timestamp
+        schema:
+          type: string
+          minLength: 1
+        description: ISO 8601 (in UTC if it has no offset), Unix seconds or Unix milliseconds.
+          Defaults to the time of receipt.
+      - in: query
+        name: valid
+        schema:
+          type: boolean
+      tags:
+      - ingest
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: ingest_osmand_create
+      description: Store one position from Traccar Client 10 (form) or 9 (JSON).
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      tags:
+      - ingest
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/OsmAndPositionRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TraccarClientMessageRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ingest/positions:
+    post:
+      operationId: ingest_positions_create
+      description: Store a batch of positions. An invalid element is listed in rejections
+        and does not affect the others.
+      tags:
+      - ingest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionBatchRequest'
+        required: true
+      security:
+      - ingestKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ingest/traccar:
+    post:
+      operationId: ingest_traccar_create
+      description: Store one position that a Traccar server forwards.
+      tags:
+      - ingest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TraccarForwardingRequest'
+        required: true
+      security:
+      - ingestKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /live:
+    get:
+      operationId: live_retrieve
+      description: |-
+        Open the WebSocket. The client sends one AuthenticateMessage, and the server sends LiveMessages.
+
+        Close codes: 4401, the token is invalid, expired or revoked; 4403, access was removed or the account was
+        disabled; 4408, no message arrived within 10 seconds, or the client fell 10 seconds behind; 4503, the server
+        lost Redis or PostgreSQL.
+      tags:
+      - live
+      responses:
+        '101':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveMessage'
+            application/vnd.waybell.client+json:
+              schema:
+                $ref: '#/components/schemas/AuthenticateMessage'
+          description: The server's messages.
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -989,6 +1206,68 @@ components:
       - tripId
       - vehicleId
       - vehicleLabel
+    AuthenticateMessage:
+      type: object
+      properties:
+        type:
+          enum:
+          - authenticate
+          type: string
+          x-spec-enum-id: 2df79ccf365de462
+        token:
+          type: string
+          description: A session token.
+        organizationId:
+          type: string
+          format: uuid
+      required:
+      - organizationId
+      - token
+      - type
+    ChangesMessage:
+      type: object
+      description: 'Changed records, and the resources to refetch. Frames can arrive
+        out of order: compare versions.'
+      properties:
+        type:
+          enum:
+          - changes
+          type: string
+          x-spec-enum-id: 57d75af72717f98f
+        vehicles:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleChange'
+        trips:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripChange'
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        refetch:
+          type: array
+          items:
+            enum:
+            - me
+            - org
+            - vehicles
+            - routes
+            - stops
+            - sites
+            - schedules
+            - trips
+            - attendance
+            - alerts
+            type: string
+            x-spec-enum-id: 34723d2e399a217f
+      required:
+      - alerts
+      - refetch
+      - trips
+      - type
+      - vehicles
     Error:
       type: object
       properties:
@@ -1023,6 +1302,68 @@ components:
       - database
       - redis
       - worker
+    HeartbeatMessage:
+      type: object
+      description: Sent every 15 seconds.
+      properties:
+        type:
+          enum:
+          - heartbeat
+          type: string
+          x-spec-enum-id: 4f8ca807357660a1
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - serverTime
+      - type
+    IngestRejection:
+      type: object
+      properties:
+        index:
+          type: integer
+          minimum: 0
+        code:
+          enum:
+          - unknown_device
+          - key_not_allowed
+          - invalid_record
+          - no_fix
+          - invalid_coordinates
+          - invalid_timestamp
+          - future_timestamp
+          - expired_timestamp
+          - implausible_jump
+          type: string
+          x-spec-enum-id: f9e211c14b4b6d82
+      required:
+      - code
+      - index
+    IngestResult:
+      type: object
+      properties:
+        acceptedCount:
+          type: integer
+          minimum: 0
+          description: Includes duplicates and heartbeats.
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/IngestRejection'
+      required:
+      - acceptedCount
+      - rejections
+    LiveMessage:
+      oneOf:
+      - $ref: '#/components/schemas/ReadyMessage'
+      - $ref: '#/components/schemas/HeartbeatMessage'
+      - $ref: '#/components/schemas/ChangesMessage'
+      discriminator:
+        propertyName: type
+        mapping:
+          ready: '#/components/schemas/ReadyMessage'
+          heartbeat: '#/components/schemas/HeartbeatMessage'
+          changes: '#/components/schemas/ChangesMessage'
     LoginRequest:
       type: object
       properties:
@@ -1141,6 +1482,42 @@ components:
       - role
       - timeZone
       - utcOffsetMinutes
+    OsmAndPositionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          description: Also accepted as deviceid.
+          maxLength: 128
+        lat:
+          type: number
+          format: double
+          description: Also accepted as location=LAT,LON.
+        lon:
+          type: number
+          format: double
+        timestamp:
+          type: string
+          minLength: 1
+          description: ISO 8601 (in UTC if it has no offset), Unix seconds or Unix
+            milliseconds. Defaults to the time of receipt.
+        speed:
+          type: number
+          format: double
+          description: In the key's speed unit, by default knots.
+        bearing:
+          type: number
+          format: double
+          description: Also accepted as heading.
+        valid:
+          type: boolean
+        alarm:
+          type: string
+          minLength: 1
+          description: sos raises an alert.
+      required:
+      - id
     PaginatedAlertList:
       type: object
       required:
@@ -1216,6 +1593,70 @@ components:
           format: binary
       required:
       - photo
+    PositionBatchRequest:
+      type: object
+      properties:
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PositionRequest'
+          maxItems: 5000
+      required:
+      - positions
+    PositionRequest:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 128
+        timestamp:
+          type: string
+          format: date-time
+          description: ISO 8601 (in UTC if it has no offset), Unix seconds or Unix
+            milliseconds.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        speedKmh:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        headingDeg:
+          type: number
+          format: double
+          maximum: 360
+          minimum: 0
+          nullable: true
+      required:
+      - deviceId
+      - lat
+      - lng
+      - timestamp
+    ReadyMessage:
+      type: object
+      description: Sent once, after authentication. Every later change is on the socket,
+        so this is the moment to refetch.
+      properties:
+        type:
+          enum:
+          - ready
+          type: string
+          x-spec-enum-id: d28c4d24a671a61e
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - serverTime
+      - type
     RefreshTokenRequest:
       type: object
       properties:
@@ -1282,6 +1723,43 @@ components:
       - scansBoardingOnly
       - shortName
       - stopIds
+    ScanBatchRequest:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanRequest'
+          maxItems: 5000
+      required:
+      - events
+    ScanRequest:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 128
+        studentRef:
+          type: string
+          minLength: 1
+          maxLength: 64
+        event:
+          enum:
+          - boarded
+          - alighted
+          type: string
+          x-spec-enum-id: 5538d07332899d80
+        at:
+          type: string
+          format: date-time
+          description: ISO 8601 (in UTC if it has no offset), Unix seconds or Unix
+            milliseconds.
+      required:
+      - at
+      - deviceId
+      - event
+      - studentRef
     Schedule:
       type: object
       description: |-
@@ -1543,6 +2021,104 @@ components:
       required:
       - refreshToken
       - sessionToken
+    TraccarClientCoordinatesRequest:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+        longitude:
+          type: number
+          format: double
+        speed:
+          type: number
+          format: double
+          description: In m/s; -1 if unknown.
+        heading:
+          type: number
+          format: double
+          description: -1 if unknown.
+      required:
+      - latitude
+      - longitude
+    TraccarClientLocationRequest:
+      type: object
+      properties:
+        timestamp:
+          type: string
+          format: date-time
+        coords:
+          $ref: '#/components/schemas/TraccarClientCoordinatesRequest'
+        extras:
+          type: object
+          additionalProperties: {}
+          description: An alarm of sos raises an alert.
+      required:
+      - coords
+      - timestamp
+    TraccarClientMessageRequest:
+      type: object
+      properties:
+        device_id:
+          type: string
+          minLength: 1
+          maxLength: 128
+        location:
+          $ref: '#/components/schemas/TraccarClientLocationRequest'
+      required:
+      - device_id
+      - location
+    TraccarDeviceRequest:
+      type: object
+      properties:
+        uniqueId:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - uniqueId
+    TraccarForwardingRequest:
+      type: object
+      properties:
+        device:
+          $ref: '#/components/schemas/TraccarDeviceRequest'
+        position:
+          $ref: '#/components/schemas/TraccarPositionRequest'
+      required:
+      - device
+      - position
+    TraccarPositionRequest:
+      type: object
+      properties:
+        fixTime:
+          type: string
+          format: date-time
+        deviceTime:
+          type: string
+          format: date-time
+        valid:
+          type: boolean
+        latitude:
+          type: number
+          format: double
+        longitude:
+          type: number
+          format: double
+        speed:
+          type: number
+          format: double
+          description: In knots.
+        course:
+          type: number
+          format: double
+        attributes:
+          type: object
+          additionalProperties: {}
+          description: An alarm of sos raises an alert.
+      required:
+      - fixTime
+      - latitude
+      - longitude
     Trip:
       type: object
       description: A trip with its stops and trace.
@@ -1646,6 +2222,10 @@ components:
       - vehicleId
       - vehicleLabel
       - version
+    TripChange:
+      oneOf:
+      - $ref: '#/components/schemas/TripSummary'
+      - $ref: '#/components/schemas/TripUpdate'
     TripSummary:
       type: object
       description: A trip without its stops and trace.
@@ -1726,6 +2306,50 @@ components:
       - stopCount
       - vehicleId
       - vehicleLabel
+      - version
+    TripUpdate:
+      type: object
+      description: The fields of a trip that a position can change.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        vehicleId:
+          type: string
+          format: uuid
+          nullable: true
+        state:
+          enum:
+          - active
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 03f581a814a5059a
+        nextStopId:
+          type: string
+          format: uuid
+          nullable: true
+        nextStopIndex:
+          type: integer
+          nullable: true
+        etaNextStop:
+          type: string
+          format: date-time
+          nullable: true
+        delaySeconds:
+          type: integer
+          nullable: true
+          description: Negative if the vehicle is early.
+      required:
+      - delaySeconds
+      - etaNextStop
+      - id
+      - nextStopId
+      - nextStopIndex
+      - state
+      - vehicleId
       - version
     Vehicle:
       type: object
@@ -1831,6 +2455,10 @@ components:
       - status
       - stoppedSince
       - version
+    VehicleChange:
+      oneOf:
+      - $ref: '#/components/schemas/Vehicle'
+      - $ref: '#/components/schemas/VehicleUpdate'
     VehicleRun:
       type: object
       description: |-
@@ -1903,7 +2531,69 @@ components:
       - plannedAt
       - stopId
       - stopIndex
+    VehicleUpdate:
+      type: object
+      description: The fields of a Vehicle that a position changes.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        status:
+          enum:
+          - moving
+          - idle
+          - offline
+          type: string
+          x-spec-enum-id: 931b42d0a11a1666
+          readOnly: true
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        headingDeg:
+          type: integer
+          maximum: 359
+          minimum: 0
+        speedKmh:
+          type: number
+          format: double
+          readOnly: true
+        lastUpdate:
+          type: string
+          format: date-time
+        stoppedSince:
+          type: string
+          format: date-time
+          nullable: true
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+        currentTripId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - currentTripId
+      - headingDeg
+      - id
+      - lastUpdate
+      - lat
+      - lng
+      - routeId
+      - speedKmh
+      - status
+      - stoppedSince
+      - version
   securitySchemes:
+    ingestKey:
+      type: http
+      scheme: bearer
+      description: A tracker key from the web console.
     sessionToken:
       type: http
       scheme: bearer

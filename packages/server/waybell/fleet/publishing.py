@@ -30,7 +30,7 @@ def publish_vehicles(organization_id: UUID, vehicle_ids: Collection[UUID]) -> No
     vehicles = Vehicle.objects.filter(id__in=locked_ids)
     with timezone.override(timetable.zone):
         records = build_vehicle_records(vehicles, organization_id, timetable, timezone.now())
-        publish_changes(organization_id, vehicles=list(VehicleSerializer(records, many=True).data), refetch=["sites"])
+        publish_changes(organization_id, vehicles=VehicleSerializer.serialize_many(records), refetch=["sites"])
 
 
 def publish_timetable_change(organization_id: UUID) -> None:

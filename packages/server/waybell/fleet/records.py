@@ -47,6 +47,7 @@ class RouteRecord(NamedTuple):
     stop_ids: list[UUID]
     polyline: list[list[float]]
     run_count: int
+    scans_boarding_only: bool
 
 
 class StopRecord(NamedTuple):
@@ -141,6 +142,7 @@ def build_route_records(organization_id: UUID, timetable: Timetable) -> Iterator
             stop_ids=[stop.id for stop in route.stops],
             polyline=route.polyline,
             run_count=route.run_count,
+            scans_boarding_only=route.scans_boarding_only,
         )
 
 

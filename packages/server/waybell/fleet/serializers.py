@@ -44,6 +44,7 @@ class RouteSerializer(RecordSerializer[RouteRecord]):
         help_text="[lat, lng] pairs.",
     )
     run_count = serializers.IntegerField()
+    scans_boarding_only = serializers.BooleanField(help_text="Whether students scan only when they board.")
 
 
 class StopSerializer(RecordSerializer[StopRecord]):

@@ -25,7 +25,7 @@ class VehicleListView(OrganizationScopedView[Vehicle]):
     def get(self, request: Request) -> Response:
         timetable = get_timetable(self.organization.id)
         vehicles = records.build_vehicle_records(self.get_queryset(), self.organization.id, timetable, timezone.now())
-        return Response(VehicleSerializer(vehicles, many=True).data)
+        return Response(VehicleSerializer.serialize_many(vehicles))
 
 
 class RouteListView(OrganizationScopedView[Route]):
@@ -34,7 +34,7 @@ class RouteListView(OrganizationScopedView[Route]):
     @extend_schema(operation_id="listRoutes", responses=RouteSerializer(many=True))
     def get(self, request: Request) -> Response:
         routes = records.build_route_records(self.organization.id, get_timetable(self.organization.id))
-        return Response(RouteSerializer(routes, many=True).data)
+        return Response(RouteSerializer.serialize_many(routes))
 
 
 class StopListView(OrganizationScopedView[Stop]):
@@ -44,7 +44,7 @@ class StopListView(OrganizationScopedView[Stop]):
     def get(self, request: Request) -> Response:
         timetable = get_timetable(self.organization.id)
         stops = records.build_stop_records(self.get_queryset(), self.organization.id, timetable)
-        return Response(StopSerializer(stops, many=True).data)
+        return Response(StopSerializer.serialize_many(stops))
 
 
 class SiteListView(OrganizationScopedView[Site]):
@@ -54,7 +54,7 @@ class SiteListView(OrganizationScopedView[Site]):
     def get(self, request: Request) -> Response:
         vehicles = self.scope_queryset(Vehicle.objects.all())
         sites = records.build_site_records(self.get_queryset(), vehicles, self.organization.id)
-        return Response(SiteSerializer(sites, many=True).data)
+        return Response(SiteSerializer.serialize_many(sites))
 
 
 class ScheduleListView(OrganizationScopedView[ScheduledRun]):
@@ -70,4 +70,4 @@ class ScheduleListView(OrganizationScopedView[ScheduledRun]):
         timetable = get_timetable(self.organization.id)
         if route_id not in timetable.routes:
             raise NotFound(f"No route has the id {route_id}.")
-        return Response(ScheduleSerializer(records.build_schedule_records(route_id, timetable), many=True).data)
+        return Response(ScheduleSerializer.serialize_many(records.build_schedule_records(route_id, timetable)))

@@ -77,11 +77,11 @@ class Migration(migrations.Migration):
                 (
                     "color",
                     models.CharField(
-                        default="#2563EB",
+                        default="#0761E0",
                         max_length=7,
                         validators=[
                             django.core.validators.RegexValidator(
-                                "^#[0-9A-Fa-f]{6}\\Z", "Enter a color such as #2563EB."
+                                "^#[0-9A-Fa-f]{6}\\Z", "Enter a color such as #0761E0."
                             )
                         ],
                     ),

@@ -7,17 +7,8 @@ from waybell.accounts.models import Mode, OrganizationScopedModel
 from waybell.core.models import UuidModel
 from waybell.fleet.models.validators import LATITUDE_VALIDATORS, LONGITUDE_VALIDATORS
 
-# Colours for routes that have none of their own. White text has a contrast of 4.5 on each.
-ROUTE_COLORS = (
-    "#2563EB",
-    "#7C3AED",
-    "#0F766E",
-    "#C2410C",
-    "#BE185D",
-    "#0369A1",
-    "#4D7C0F",
-    "#A16207",
-)
+# Default route colors. They avoid the green, orange and gray of vehicle statuses, and carry white text.
+ROUTE_COLORS = ("#0761E0", "#8A3FD1", "#0B7F86", "#C2257C", "#3F3FB5", "#8A5A44", "#0A6FA8", "#9D174D")
 
 
 class StopKind(models.TextChoices):
@@ -64,7 +55,7 @@ class Route(OrganizationScopedModel):
     color = models.CharField(
         max_length=7,
         default=ROUTE_COLORS[0],
-        validators=(RegexValidator(r"^#[0-9A-Fa-f]{6}\Z", "Enter a color such as #2563EB."),),
+        validators=(RegexValidator(r"^#[0-9A-Fa-f]{6}\Z", "Enter a color such as #0761E0."),),
     )
     mode = models.CharField(max_length=10, choices=Mode)
     # The path along the roads as [lat, lng] pairs. Empty if only the stops are known.
