@@ -25,5 +25,6 @@ CORS_EXPOSE_HEADERS = ["date", "retry-after"]
 
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
 STATIC_ROOT = None
+SERVESTATIC_USE_STATIC_ROOT = False
 SERVESTATIC_USE_FINDERS = True
 SERVESTATIC_AUTOREFRESH = True
