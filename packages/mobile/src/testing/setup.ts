@@ -5,6 +5,7 @@ import { serverClock } from '../services/serverClock';
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
 }));
 
 // The native provider renders nothing until it has measured the window.
