@@ -34,7 +34,8 @@ export function FilterChips({ sampler, filter, onChange }: FilterChipsProps) {
 
   return (
     <ChipRow>
-      <RouteFilterChip isFloating
+      <RouteFilterChip
+        isFloating
         routeId={filter.routeId}
         onChange={routeId => onChange({ ...filter, routeId })}
       />

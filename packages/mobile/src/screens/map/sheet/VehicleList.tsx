@@ -9,7 +9,7 @@ import type { VehicleSnapshot } from '../fleet/snapshots';
 import { useFleetSelector } from '../fleet/useFleetSelector';
 import type { ListItem } from './buildListItems';
 import { useTouchFreeze } from './useTouchFreeze';
-import { VehicleRow } from './VehicleRow';
+import { VehicleListRow } from './VehicleListRow';
 
 /** Otherwise a vehicle that starts to need attention would be inserted above the visible rows. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -43,7 +43,7 @@ export const VehicleList = memo(function VehicleList({
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) =>
       typeof item === 'string' ? (
-        <VehicleRow vehicleId={item} onPress={onVehiclePress} />
+        <VehicleListRow vehicleId={item} onPress={onVehiclePress} />
       ) : (
         <SectionHeader title={item.title} detail={String(item.count)} />
       ),

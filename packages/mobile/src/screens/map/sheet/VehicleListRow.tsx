@@ -12,12 +12,15 @@ import { useVehicleState } from './useVehicleState';
 /** A row shows whole minutes. */
 const CLOCK_INTERVAL_MS = 5000;
 
-interface VehicleRowProps {
+interface VehicleListRowProps {
   vehicleId: string;
   onPress: (vehicleId: string) => void;
 }
 
-export const VehicleRow = memo(function VehicleRow({ vehicleId, onPress }: VehicleRowProps) {
+export const VehicleListRow = memo(function VehicleListRow({
+  vehicleId,
+  onPress,
+}: VehicleListRowProps) {
   const formatters = useFormatters();
   const state = useVehicleState(vehicleId, CLOCK_INTERVAL_MS);
   const route = useRoute(state?.vehicle.routeId);
