@@ -15,6 +15,11 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
 
+export async function openMenuItem(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Menu');
+  await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+}
+
 export interface ServerConnection {
   block(): Promise<void>;
   restore(): void;
