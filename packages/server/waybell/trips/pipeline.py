@@ -49,6 +49,7 @@ def _build_progress(matcher: Matcher, trip: TrackedTrip) -> TripProgress:
         run_id=trip.run_id,
         run_name=plan.occurrence.run.name if plan.occurrence else "",
         has_real_line=plan.line.is_real,
+        has_departed=trip.has_departed,
         delay_seconds=trip.delay_seconds,
         next_stop_name=plan.route.stops[trip.next_stop_index].name if trip.next_stop_id else None,
         offsets_meters=matcher.offsets_meters,

@@ -14,6 +14,8 @@ class TripProgress:
     run_id: UUID | None = None
     run_name: str = ""
     has_real_line: bool = False
+    # False while the vehicle waits at the first stop.
+    has_departed: bool = True
     delay_seconds: int | None = None
     next_stop_name: str | None = None
     # The distance from the route's real line, by the timestamp of each live fix since the departure.

@@ -121,7 +121,7 @@ def load_arrival_estimates(catalog: PlanCatalog, states: Sequence[MatcherState])
     planned_trips: list[tuple[TrackedTrip, TripPlan, float]] = [
         (state.trip, plan, state.last_fix.timestamp)
         for state in states
-        if state.trip and state.last_fix and (plan := catalog.get_trip_plan(state.trip))
+        if state.trip and not state.trip.is_expired and state.last_fix and (plan := catalog.get_trip_plan(state.trip))
         # After a route edit, the stop indexes are out of date until the trip is replanned.
         if plan.line.checksum == state.trip.line_checksum
     ]

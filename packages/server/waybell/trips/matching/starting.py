@@ -12,6 +12,7 @@ from waybell.fleet.movement import Fix
 from waybell.trips.matching.following import (
     ARRIVAL_MARGIN_METERS,
     MATCH_RADIUS_METERS,
+    STOP_RADIUS_METERS,
     advance_to_distance,
     compute_heading_error_deg,
     compute_reach_meters,
@@ -28,6 +29,7 @@ WAITING_RADIUS_METERS = 150
 MIN_DEPARTURE_METERS = 100
 # Roads are up to this far from a line that only joins the stops.
 STRAIGHT_LINE_RADIUS_METERS = 300
+OPPOSITE_HEADING_DEG = 120
 # Estimates the departure time between a fix at the first stop and the following fix.
 DEPARTURE_METERS_PER_SECOND = 6
 # An earlier vehicle is driving empty to the start of its run.
@@ -152,12 +154,12 @@ def _find_paths(line: RouteLine, fixes: Sequence[Fix], min_join_meters: float) -
     if not is_moving(fix) and measure_meters(fix, line.stops[0]) <= WAITING_RADIUS_METERS:
         yield Path([fix], first_stop_meters, first_stop_meters, 0, is_from_first_stop=True)
         return
-    if len(fixes) < 2:
+    if len(fixes) < 2 or measure_meters(fix, line.stops[0]) < MIN_DEPARTURE_METERS:
         return
     if not line.is_real and (path := _find_straight_departure(line, fixes)):
         yield path
     for projection in line.find_projections(fix, _get_radius_meters(line)):
-        if not first_stop_meters + MIN_DEPARTURE_METERS <= projection.distance_meters < line.stop_distances[-1]:
+        if not first_stop_meters + MIN_DEPARTURE_METERS / 2 <= projection.distance_meters < line.stop_distances[-1]:
             continue
         path = _find_departure(line, fixes, projection) if line.is_real else None
         if path is None:
@@ -180,8 +182,7 @@ def _find_departure(line: RouteLine, fixes: Sequence[Fix], projection: Projectio
     # The limit on the ratio excludes the other pass of a road that is used in both directions.
     if advance_meters > min(compute_reach_meters(fixes[index], fixes[-1]), 3 * displacement_meters + 300):
         return None
-    heading_error_deg = compute_heading_error_deg(fixes[-1], projection)
-    if heading_error_deg > 120 or measure_meters(line.stops[0], fixes[-1]) < MIN_DEPARTURE_METERS:
+    if compute_heading_error_deg(fixes[-1], projection) > OPPOSITE_HEADING_DEG:
         return None
     return Path(fixes[index:], first_stop_meters, projection.distance_meters, projection.offset_meters, True)
 
@@ -189,13 +190,12 @@ def _find_departure(line: RouteLine, fixes: Sequence[Fix], projection: Projectio
 def _find_straight_departure(line: RouteLine, fixes: Sequence[Fix]) -> Path | None:
     """Return the path from the first stop, if the vehicle has left it and is nearer to the second stop."""
     index = _find_departure_index(line, fixes)
-    if index is None or measure_meters(line.stops[0], fixes[-1]) < MIN_DEPARTURE_METERS:
+    if index is None:
         return None
     segment_meters = line.stop_distances[1]
     gain_meters = segment_meters - measure_meters(fixes[-1], line.stops[1])
-    has_passed_second_stop = bool(line.find_approaches(fixes[-2], fixes[-1], 1, MATCH_RADIUS_METERS)[:1]) and (
-        measure_meters(line.stops[0], fixes[-1]) > segment_meters
-    )
+    approaches = line.find_approaches(fixes[-2], fixes[-1], 1, STOP_RADIUS_METERS)
+    has_passed_second_stop = any(approach.stop_index == 1 for approach in approaches)
     if gain_meters < min(MIN_DEPARTURE_METERS, segment_meters) / 2 and not has_passed_second_stop:
         return None
     return Path(fixes[index:], 0, min(measure_meters(line.stops[0], fixes[-1]), segment_meters), 0, True)
@@ -207,7 +207,9 @@ def _find_departure_index(line: RouteLine, fixes: Sequence[Fix]) -> int | None:
     for radius_meters in (ARRIVAL_MARGIN_METERS * 2, WAITING_RADIUS_METERS):
         if indexes := [index for index, distance in enumerate(distances) if distance <= radius_meters]:
             return indexes[-1]
-    return None
+    # The vehicle can also have passed the stop between the last two fixes.
+    approaches = line.find_approaches(fixes[-2], fixes[-1], 0, STOP_RADIUS_METERS)
+    return len(fixes) - 2 if approaches and approaches[0].stop_index == 0 else None
 
 
 def _trace_path_back(line: RouteLine, fixes: Sequence[Fix], projection: Projection) -> Path:
