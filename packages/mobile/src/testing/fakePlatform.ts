@@ -6,7 +6,7 @@ import type { Tokens, TokenStore } from '../platform/tokenStore/types';
 import { fakeMap } from './fakeMap';
 import { SERVER_URL } from './FakeServer';
 
-export const PHONE_POSITION = { lat: 40.123456, lng: -111.654321 };
+export const PHONE_POSITION = { lat: 61.213456, lng: -149.901234 };
 
 export function createMemoryStorage() {
   const values = new Map<string, string>();

@@ -53,7 +53,7 @@ test('after a long time in the background, the bar shows until the refetch has f
   const { server, setAppState } = await renderApp();
   await setAppState('background');
   jest.setSystemTime(new Date('2027-01-11T09:00:00Z'));
-  let respond = (_vehicles: unknown) => undefined as void;
+  let respond: (vehicles: unknown) => void = jest.fn();
   server.handle('GET /vehicles', () => new Promise(resolve => (respond = resolve)));
 
   await setAppState('active');
