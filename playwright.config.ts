@@ -11,7 +11,7 @@ import {
 } from './e2e/support/environment';
 
 const PYTHON = 'poetry -P packages/server run python';
-const VITE_OPTIONS = `--config dev/preview/vite.config.ts --outDir "${OUTPUT_DIRECTORY}/preview" --logLevel error`;
+const PREVIEW_DIRECTORY = `${OUTPUT_DIRECTORY}/preview`;
 const START_TIMEOUT_MS = 300_000;
 
 export default defineConfig({
@@ -38,7 +38,7 @@ export default defineConfig({
       timeout: START_TIMEOUT_MS,
     },
     {
-      command: `vite build ${VITE_OPTIONS} --emptyOutDir && vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT} --strictPort`,
+      command: `vite build --config dev/preview/vite.config.ts --outDir "${PREVIEW_DIRECTORY}" --emptyOutDir --logLevel error && ${PYTHON} -m http.server ${PREVIEW_PORT} --bind 127.0.0.1 --directory "${PREVIEW_DIRECTORY}" 2>/dev/null`,
       url: PREVIEW_URL,
       env: { SERVER_URL },
       timeout: START_TIMEOUT_MS,
