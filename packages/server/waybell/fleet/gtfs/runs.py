@@ -10,6 +10,8 @@ from waybell.fleet.gtfs.tables import FeedFiles, GtfsError, Row
 from waybell.fleet.stop_times import MAX_STOP_TIME_SECONDS, format_stop_time, interpolate_by_distance, measure_distances
 
 MAX_RUN_COUNT = 100_000
+# A time that goes back by more than this is not a typing error, but a 12-hour clock or a wrap at midnight.
+MAX_REPAIRED_SECONDS = 30 * 60
 
 
 class StopTime(NamedTuple):
@@ -38,7 +40,7 @@ def read_runs(
         if len(stop_times) < 2:
             feed.warnings.append(f"Trip {trip_id!r} has fewer than two stops, and is skipped.")
             continue
-        if stop_times[-1].arrival is None:
+        if None in (stop_times[0].departure, stop_times[-1].arrival):
             open_ended_count += 1
         run = FeedRun(
             id=trip_id,
@@ -48,14 +50,14 @@ def read_runs(
             headsign=row.get_text("trip_headsign"),
             shape_id=row.get_text("shape_id"),
             stop_ids=tuple(stop_time.stop.id for stop_time in stop_times),
-            stop_times=_complete_times(trip_id, stop_times),
+            stop_times=_complete_times(trip_id, stop_times, feed.warnings),
         )
         runs.extend(_repeat_run(run, departures_by_trip[trip_id]) if trip_id in departures_by_trip else [run])
         if len(runs) > MAX_RUN_COUNT:
             raise GtfsError(f"The feed has more than {MAX_RUN_COUNT:,} runs. Import only the routes that you track.")
 
     if open_ended_count:
-        feed.warnings.append(f"{open_ended_count} trips have no time at their last stop. It is estimated at 25 km/h.")
+        feed.warnings.append(f"{open_ended_count} trips lack their first or last time. It is estimated at 25 km/h.")
     for run in runs:
         if run.stop_times[-1] > MAX_STOP_TIME_SECONDS:
             raise GtfsError(f"Trip {run.id!r} must end before 48:00:00.")
@@ -94,22 +96,28 @@ def _order_stop_times(trip_id: str, stop_times: Sequence[StopTime], warnings: li
     return sorted(unique_stop_times, key=lambda stop_time: stop_time.sequence)
 
 
-def _complete_times(trip_id: str, stop_times: Sequence[StopTime]) -> list[int]:
+def _complete_times(trip_id: str, stop_times: Sequence[StopTime], warnings: list[str]) -> list[int]:
     """Return the departure from the first stop and the arrival at the others, with blank times interpolated."""
     times = [stop_times[0].departure, *(stop_time.arrival for stop_time in stop_times[1:])]
-    if times[0] is None:
-        raise GtfsError(f"stop_times.txt, line {stop_times[0].line_number}: Trip {trip_id!r} has no departure time.")
-    previous_time = 0
-    for stop_time, time in zip(stop_times, times, strict=True):
-        if time is not None and time < previous_time:
-            raise GtfsError(
-                f"stop_times.txt, line {stop_time.line_number}: Trip {trip_id!r} goes back in time from "
-                f"{format_stop_time(previous_time)} to {format_stop_time(time)}. "
-                "Write times after midnight as 24:00:00 and later."
-            )
-        previous_time = time or previous_time
-    if None not in times:
-        return [time for time in times if time is not None]
+    latest_time = 0
+    for index, time in enumerate(times):
+        if time is None or time >= latest_time:
+            latest_time = time or latest_time
+            continue
+        problem = (
+            f"stop_times.txt, line {stop_times[index].line_number}: Trip {trip_id!r} goes back in time from "
+            f"{format_stop_time(latest_time)} to {format_stop_time(time)}."
+        )
+        if latest_time - time > MAX_REPAIRED_SECONDS:
+            raise GtfsError(f"{problem} Use the 24-hour clock, and write times after midnight as 24:00:00 and later.")
+        warnings.append(f"{problem} That time is replaced by an estimate.")
+        times[index] = None
+
+    known_times = [time for time in times if time is not None]
+    if not known_times:
+        raise GtfsError(f"stop_times.txt, line {stop_times[0].line_number}: Trip {trip_id!r} has no times.")
+    if len(known_times) == len(times):
+        return known_times
     return interpolate_by_distance(times, _get_distances(stop_times))
 
 

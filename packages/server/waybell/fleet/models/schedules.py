@@ -112,6 +112,7 @@ class ServiceException(OrganizationScopedModel):
     )
 
     class Meta:
+        verbose_name = "service change"
         ordering = ("-date",)
         constraints = (
             models.CheckConstraint(
