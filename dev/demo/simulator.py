@@ -1,6 +1,6 @@
 """Drives the demo's vehicles through the ingest endpoints of the server at SERVER_URL.
 
-Positions are a function of the time alone, so the simulator keeps no state and can be restarted at any moment.
+Positions are a function of the time alone, so after a restart the simulator sends what the server has missed.
 """
 
 import contextlib
@@ -9,12 +9,11 @@ import sys
 import time
 from datetime import UTC, datetime
 
-from dev.demo.ingest_client import IngestClient, IngestRefusedError
+from dev.demo.clients import IngestClient, RequestRefusedError, ServerClient
+from dev.demo.credentials import CREDENTIALS
 from dev.demo.scenario import ORGANIZATIONS
+from dev.demo.scenario.definitions import DemoOrganization
 from dev.demo.scenario.feed import REPORT_INTERVAL_SECONDS, Feed, build_feed
-
-# After a longer pause, such as a suspended computer, each vehicle resumes with its current journey.
-MAX_BACKLOG_SECONDS = 3600
 
 
 def post_feed(client: IngestClient, feed: Feed) -> None:
@@ -48,16 +47,30 @@ def post_feed(client: IngestClient, feed: Feed) -> None:
         )
 
 
+def fetch_resume_timestamp(server: ServerClient, organization: DemoOrganization) -> int | None:
+    """Return the time up to which the server has positions of every driven vehicle, or None if it is unknown."""
+    try:
+        tokens = server.send_request("POST", "/auth/login", json=CREDENTIALS["users"][organization.login_name]).json()
+        vehicles = server.send_request("GET", "/vehicles", token=tokens["sessionToken"]).json()
+        server.send_request("POST", "/auth/logout", json={"refreshToken": tokens["refreshToken"]})
+    except RequestRefusedError:
+        # The demo user's password or membership has been changed.
+        return None
+    driven_labels = {vehicle.label for vehicle in organization.vehicles if vehicle.duty is not None}
+    updates = [item["lastUpdate"] for item in vehicles if item["label"] in driven_labels and item["lastUpdate"]]
+    return min((int(datetime.fromisoformat(update).timestamp()) for update in updates), default=None)
+
+
 def run_simulator() -> None:
-    clients = {organization: IngestClient(organization.ingest_key) for organization in ORGANIZATIONS}
-    sent_until: int | None = None
+    server = ServerClient()
+    clients = {organization: IngestClient(server, organization.ingest_key) for organization in ORGANIZATIONS}
+    sent_until = {organization: fetch_resume_timestamp(server, organization) for organization in ORGANIZATIONS}
     while True:
-        now = int(time.time())
-        if sent_until is not None and now - sent_until > MAX_BACKLOG_SECONDS:
-            sent_until = None
         for organization, client in clients.items():
-            post_feed(client, build_feed(organization, after=sent_until, until=now))
-        sent_until = now
+            now = int(time.time())
+            feed = build_feed(organization, after=sent_until[organization], until=now)
+            post_feed(client, feed)
+            sent_until[organization] = now
         time.sleep(REPORT_INTERVAL_SECONDS - time.time() % REPORT_INTERVAL_SECONDS)
 
 
@@ -66,5 +79,5 @@ if __name__ == "__main__":
     try:
         with contextlib.suppress(KeyboardInterrupt):
             run_simulator()
-    except IngestRefusedError as error:
+    except RequestRefusedError as error:
         sys.exit(f"{error}\nThe simulator needs a database that `npm run manage -- seed_demo` has filled.")

@@ -4,7 +4,7 @@ import time
 from bisect import bisect_right
 from collections.abc import Sequence
 
-from dev.demo.ingest_client import IngestClient
+from dev.demo.clients import IngestClient
 from dev.demo.replay.recording import RecordedPosition
 
 # This much of the recording is already past at the start, so that the map is not empty.

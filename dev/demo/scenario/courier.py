@@ -28,6 +28,7 @@ COURIER = DemoOrganization(
     logo_text="BC",
     contact_phone="+13855550100",
     ingest_key=CREDENTIALS["simulatorKeys"]["courier"],
+    login_name="otherOrganization",
     routes=(CLINIC_CIRCUIT,),
     sites=(HUB,),
     vehicles=(

@@ -130,6 +130,8 @@ class DemoOrganization:
     logo_text: str
     contact_phone: str
     ingest_key: str
+    # The user in credentials.json who belongs only to this organization.
+    login_name: str
     routes: tuple[DemoRoute, ...]
     sites: tuple[DemoSite, ...]
     vehicles: tuple[DemoVehicle, ...]

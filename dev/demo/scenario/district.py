@@ -159,6 +159,7 @@ DISTRICT = DemoOrganization(
     logo_text="WVS",
     contact_phone="+18015550100",
     ingest_key=CREDENTIALS["simulatorKeys"]["district"],
+    login_name="member",
     routes=(
         routes.LIBERTY_PARK,
         routes.SUGAR_HOUSE,

@@ -5,8 +5,8 @@ from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
+from dev.demo.clients import IngestClient, RequestRefusedError, ServerClient
 from dev.demo.credentials import CREDENTIALS
-from dev.demo.ingest_client import IngestClient, IngestRefusedError
 from dev.demo.replay.playback import compute_offset_seconds, play_positions
 from dev.demo.replay.provisioning import provision_replay
 from dev.demo.replay.recording import RecordingError, read_positions
@@ -25,7 +25,7 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         try:
             self._replay_recording(options["data_directory"].resolve(), options["date"])
-        except (RecordingError, GtfsError, IngestRefusedError) as error:
+        except (RecordingError, GtfsError, RequestRefusedError) as error:
             raise CommandError(str(error)) from error
         except KeyboardInterrupt:
             self.stdout.write("Stopped.")
@@ -48,5 +48,5 @@ class Command(BaseCommand):
             f"Replaying {len(positions)} positions of {vehicle_count} vehicles over {duration_minutes} minutes.\n"
             f'Sign in as {admin.email} and switch to "{organization.name}". Press Ctrl+C to stop.'
         )
-        play_positions(IngestClient(key), positions, offset_seconds)
+        play_positions(IngestClient(ServerClient(), key), positions, offset_seconds)
         self.stdout.write("The recording has ended.")
