@@ -1,0 +1,160 @@
+"""Stops, and routes with their ordered stops and line."""
+
+from math import inf
+from typing import Any
+
+from django import forms
+from django.contrib import admin
+from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
+from django.utils.html import format_html
+from unfold.decorators import display
+
+from waybell.console.admin.base import ScopedInline, ScopedModelAdmin, build_import_link
+from waybell.console.drawing import build_drawing
+from waybell.console.forms.coordinates import CoordinatesForm
+from waybell.console.forms.routes import RouteForm
+from waybell.console.imports.cells import format_days
+from waybell.fleet.models import Route, RouteStop, ScheduledRun, Stop
+from waybell.fleet.services import set_route_stops
+from waybell.fleet.stop_times import format_stop_time
+
+MAX_LISTED_RUN_COUNT = 8
+
+
+def count_route_rows(rows: QuerySet[Any]) -> QuerySet[Any]:
+    """A subquery, which PostgreSQL evaluates only for the routes on the page."""
+    return (
+        rows.filter(route=OuterRef("pk"))
+        .order_by()
+        .values(count=Func("pk", function="COUNT", output_field=IntegerField()))
+    )
+
+
+class StopForm(CoordinatesForm):
+    class Meta:
+        labels = {"external_id": "Stop ID"}
+        help_texts = {"external_id": "Optional. It tells stops with the same name apart in spreadsheets."}
+
+
+@admin.register(Stop)
+class StopAdmin(ScopedModelAdmin):
+    icon = "location_on"
+    empty_text = "Each stop needs a name, a latitude and a longitude. Import them, or add them one by one."
+    deletion_note = "Routes and runs no longer call there. Past trips, attendance and alerts are kept."
+    list_links = [build_import_link("stops")]
+    form = StopForm
+    fields = ["name", "kind", "lat", "lng", "external_id"]
+    list_display = ["name", "kind", "lat", "lng", "get_stop_id"]
+    list_filter = ["kind"]
+    search_fields = ["name", "external_id"]
+    search_help_text = "Name or stop ID"
+    ordering = ["name"]
+
+    @display(description="Stop ID", ordering="external_id")
+    def get_stop_id(self, stop: Stop) -> str | None:
+        return stop.external_id or None
+
+
+class RouteStopForm(forms.ModelForm[RouteStop]):
+    # Dragging a row numbers all rows. A row that was added since then has no index, and belongs at the end.
+    index = forms.IntegerField(required=False, min_value=0)
+
+
+class RouteStopInline(ScopedInline):
+    model = RouteStop
+    form = RouteStopForm
+    fields = ["stop", "index"]
+    autocomplete_fields = ["stop"]
+    ordering_field = "index"
+    hide_ordering_field = True
+    min_num = 2
+    verbose_name = "stop"
+    verbose_name_plural = "Stops, in driving order"
+
+    def get_formset(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
+        error_messages = {"too_few_forms": "A route needs at least two stops."}
+        formset = super().get_formset(request, obj, validate_min=True, **kwargs)
+        formset.default_error_messages = {**formset.default_error_messages, **error_messages}
+        return formset
+
+
+@admin.register(Route)
+class RouteAdmin(ScopedModelAdmin):
+    icon = "route"
+    empty_text = "A route is a list of stops in driving order. Importing a timetable creates routes and their runs."
+    deletion_note = "Runs are deleted with their route. Stops, past trips, attendance and alerts are kept."
+    list_links = [build_import_link("timetable", "Import timetable")]
+    change_form_before_template = "console/route_summary.html"
+    form = RouteForm
+    fieldsets = [
+        (None, {"fields": ["name", "short_name", "color", "mode", "scans_boarding_only"]}),
+        ("Line on the map", {"fields": ["line_source", "line_file", "line_trip"]}),
+    ]
+    conditional_fields = {"line_file": "line_source == 'file'", "line_trip": "line_source == 'trip'"}
+    inlines = [RouteStopInline]
+    list_display = ["get_name", "get_stop_count", "get_run_count", "get_line", "mode"]
+    list_filter = ["mode"]
+    search_fields = ["name", "short_name"]
+    search_help_text = "Route name"
+    ordering = ["name"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
+        return (
+            super()
+            .get_queryset(request)
+            .defer("polyline")
+            .annotate(
+                stop_count=count_route_rows(RouteStop.objects.all()),
+                run_count=count_route_rows(ScheduledRun.objects.all()),
+                follows_roads=~Q(polyline=[]),
+            )
+        )
+
+    @display(description="Name", ordering="name")
+    def get_name(self, route: Route) -> str:
+        badge_template = '<span class="route-badge" style="background: {}">{}</span>{}'
+        return format_html(badge_template, route.color, route.short_name, route.name)
+
+    @display(description="Stops", ordering="stop_count")
+    def get_stop_count(self, route: Any) -> int:
+        return int(route.stop_count)
+
+    @display(description="Runs", ordering="run_count")
+    def get_run_count(self, route: Any) -> int:
+        return int(route.run_count)
+
+    @display(description="Line")
+    def get_line(self, route: Any) -> str:
+        return "Follows the roads" if route.follows_roads else "Straight between stops"
+
+    def get_form(self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any) -> Any:
+        form_class = super().get_form(request, obj, change, **kwargs)
+        # get_form builds a new class on every call, so the attribute is not shared between requests.
+        form_class.request = request
+        return form_class
+
+    def render_change_form(self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any) -> Any:
+        if route := context["original"]:
+            stops = route.route_stops.values_list("stop__name", "stop__lat", "stop__lng")
+            context["drawing"] = build_drawing(line=route.get_line(), stops=stops)
+            context["runs"] = [
+                (run, format_stop_time(run.stop_times[0]), format_days(run.days))
+                for run in route.runs.select_related("vehicle").order_by("stop_times")[:MAX_LISTED_RUN_COUNT]
+            ]
+        return super().render_change_form(request, context, *args, **kwargs)
+
+    def save_formset(self, request: HttpRequest, form: Any, formset: Any, change: bool) -> None:
+        # This saves nothing. It collects the changes for the history page.
+        formset.save(commit=False)
+        if formset.has_changed():
+            rows = [row for row in formset.cleaned_data if row and not row["DELETE"]]
+            rows.sort(key=lambda row: inf if row["index"] is None else row["index"])
+            set_route_stops(route=form.instance, stops=[row["stop"] for row in rows])
+
+    def response_post_save_add(self, request: HttpRequest, obj: Route) -> HttpResponse:
+        """Stay on the route's page, whose drawing shows the result."""
+        return redirect("admin:fleet_route_change", obj.pk)
+
+    response_post_save_change = response_post_save_add

@@ -1,0 +1,85 @@
+"""Vehicles with their documents, and sites."""
+
+from typing import Any
+
+from django import forms
+from django.contrib import admin
+from django.db.models import Count, QuerySet
+from django.http import HttpRequest
+from unfold.decorators import display
+
+from waybell.console.admin.base import ScopedInline, ScopedModelAdmin, build_import_link
+from waybell.console.forms.coordinates import CoordinatesForm
+from waybell.core.phone_numbers import normalize_phone_number
+from waybell.fleet.models import Document, Site, Vehicle
+
+
+class VehicleForm(forms.ModelForm[Vehicle]):
+    class Meta:
+        labels = {"label": "Name"}
+        help_texts = {
+            "device_id": "The identifier that the tracker sends. Traccar Client calls it “Device identifier”.",
+            "routes": "A vehicle also serves the routes of its runs, without being listed here.",
+        }
+
+    def clean_driver_phone(self) -> str:
+        return normalize_phone_number(self.cleaned_data["driver_phone"])
+
+
+class DocumentInline(ScopedInline):
+    model = Document
+    fields = ["kind", "subject", "expires_on"]
+
+
+@admin.register(Vehicle)
+class VehicleAdmin(ScopedModelAdmin):
+    icon = "directions_bus"
+    empty_text = "Import your vehicles from a spreadsheet, or add them one by one."
+    deletion_note = (
+        "Documents and vehicle-only tracker keys are deleted too, and runs are left without a vehicle. "
+        "Past trips, attendance and alerts are kept."
+    )
+    list_links = [build_import_link("vehicles")]
+    form = VehicleForm
+    fieldsets = [
+        (None, {"fields": ["label", "plate", "mode", "device_id"]}),
+        ("Assignment", {"fields": ["driver_name", "driver_phone", "site", "routes"]}),
+    ]
+    inlines = [DocumentInline]
+    autocomplete_fields = ["site", "routes"]
+    list_display = ["get_name", "plate", "device_id", "driver_name", "site", "mode"]
+    list_select_related = ["site"]
+    list_filter = ["mode", "site"]
+    search_fields = ["label", "plate", "device_id", "driver_name"]
+    search_help_text = "Name, plate, device ID or driver"
+    ordering = ["label"]
+
+    @display(description="Name", ordering="label")
+    def get_name(self, vehicle: Vehicle) -> str:
+        return vehicle.label
+
+    def save_formset(self, request: HttpRequest, form: Any, formset: Any, change: bool) -> None:
+        for document_form in formset:
+            document_form.instance.organization_id = form.instance.organization_id
+        formset.save()
+
+
+@admin.register(Site)
+class SiteAdmin(ScopedModelAdmin):
+    icon = "warehouse"
+    empty_text = "Sites are the depots and yards where vehicles are based."
+    deletion_note = "Vehicles based there are kept, without a site."
+    list_links = [build_import_link("sites")]
+    form = CoordinatesForm
+    fields = ["name", "address", "lat", "lng"]
+    list_display = ["name", "address", "get_vehicle_count"]
+    search_fields = ["name", "address"]
+    search_help_text = "Name or address"
+    ordering = ["name"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
+        return super().get_queryset(request).annotate(vehicle_count=Count("vehicles"))
+
+    @display(description="Vehicles", ordering="vehicle_count")
+    def get_vehicle_count(self, site: Any) -> int:
+        return int(site.vehicle_count)

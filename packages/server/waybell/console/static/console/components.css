@@ -1,0 +1,292 @@
+/* Components of the console's own pages. */
+
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+.narrow-page {
+  max-width: 600px;
+}
+.medium-page {
+  max-width: 880px;
+}
+.two-columns {
+  display: grid;
+  gap: 16px;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 380px), 1fr));
+}
+.button-row {
+  align-items: center;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+.introduction {
+  line-height: 1.55;
+  margin-bottom: 20px;
+  max-width: 780px;
+}
+.number {
+  font-variant-numeric: tabular-nums;
+}
+.no-wrap {
+  white-space: nowrap;
+}
+.text-link {
+  color: var(--accent);
+  font-weight: 500;
+}
+.text-link:hover {
+  text-decoration: underline;
+}
+
+.console-button {
+  align-items: center;
+  background: var(--surface);
+  border: 1px solid var(--separator);
+  border-radius: 10px;
+  color: var(--text-primary);
+  cursor: pointer;
+  display: inline-flex;
+  font-weight: 500;
+  gap: 6px;
+  justify-content: center;
+  min-height: 38px;
+  padding: 0 14px;
+  white-space: nowrap;
+}
+.console-button:hover {
+  background: var(--surface-muted);
+}
+.console-button:disabled {
+  cursor: progress;
+  opacity: 0.6;
+}
+.console-button.is-primary,
+.console-button.is-danger {
+  background: var(--accent);
+  border-color: transparent;
+  color: var(--text-on-accent);
+  font-weight: 600;
+}
+.console-button.is-danger {
+  background: var(--critical);
+}
+.console-button.is-primary:hover,
+.console-button.is-danger:hover {
+  filter: brightness(0.92);
+}
+.console-button.is-destructive {
+  color: var(--critical);
+  margin-left: auto;
+}
+
+.panel {
+  border: 1px solid var(--separator);
+  border-radius: 14px;
+  padding: 20px 24px;
+}
+.panel h2 {
+  color: var(--text-primary);
+  font-size: 16px;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+.panel:not(.stack) > h2 + p {
+  margin-top: 4px;
+}
+.panel.is-flush {
+  align-self: start;
+  overflow: hidden;
+  padding: 0;
+}
+.panel.is-flush figcaption {
+  padding: 10px 16px;
+}
+.panel.is-caution {
+  border-color: var(--caution);
+}
+.panel.is-caution h2 {
+  color: var(--caution);
+}
+.panel.is-critical {
+  border-color: var(--critical);
+}
+.panel.is-critical h2 {
+  color: var(--critical);
+}
+.panel-heading {
+  align-items: center;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+  justify-content: space-between;
+}
+
+.notice,
+.badge,
+.icon-tile {
+  background: var(--tint, var(--surface-muted));
+  color: var(--tone, inherit);
+}
+.notice {
+  border-radius: 12px;
+  line-height: 1.5;
+  padding: 12px 16px;
+}
+.badge {
+  border-radius: 6px;
+  font-size: 12px;
+  font-weight: 600;
+  padding: 3px 8px;
+}
+.icon-tile.icon-tile {
+  --tint: var(--accent-tint);
+  --tone: var(--accent);
+  border-radius: 10px;
+  display: grid;
+  flex: none;
+  height: 36px;
+  place-items: center;
+  width: 36px;
+}
+.icon-tile.is-large {
+  border-radius: 20px;
+  font-size: 32px;
+  height: 72px;
+  width: 72px;
+}
+.badge.is-accent,
+.badge.is-updated {
+  --tint: var(--accent-tint);
+  --tone: var(--accent);
+}
+.icon-tile.is-positive,
+.badge.is-new {
+  --tint: var(--positive-tint);
+  --tone: var(--positive);
+}
+.icon-tile.is-caution,
+.notice.is-caution {
+  --tint: var(--caution-tint);
+  --tone: var(--caution);
+}
+.notice.is-critical {
+  --tint: var(--critical-tint);
+  --tone: var(--critical);
+  margin-bottom: 16px;
+}
+
+.item-list > li,
+.item-link {
+  align-items: center;
+  display: flex;
+  gap: 14px;
+}
+.item-list > li {
+  padding: 12px 0;
+}
+.item-list > li + li {
+  border-top: 1px solid var(--separator);
+}
+.item-link,
+.item-text {
+  flex: 1;
+  min-width: 0;
+  overflow-wrap: anywhere;
+}
+.item-text > * {
+  display: block;
+}
+.item-link:hover strong {
+  color: var(--accent);
+}
+
+.console-table {
+  margin-top: 8px;
+  width: 100%;
+}
+.console-table th {
+  color: var(--text-secondary);
+  font-size: 13px;
+  font-weight: 500;
+  text-align: left;
+}
+.console-table :is(th, td) {
+  padding: 9px 16px 9px 0;
+  vertical-align: baseline;
+}
+.console-table tbody tr {
+  border-top: 1px solid var(--separator);
+}
+.console-table .row-number {
+  width: 56px;
+}
+.console-table .record-name {
+  min-width: 140px;
+}
+
+.statistics {
+  display: grid;
+  gap: 16px;
+  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+}
+.statistics > div {
+  background: var(--surface-muted);
+  border-radius: 14px;
+  padding: 16px 20px;
+}
+.statistics dd {
+  color: var(--text-primary);
+  font-size: 28px;
+  font-variant-numeric: tabular-nums;
+  font-weight: 700;
+  line-height: 1.4;
+}
+.statistics small {
+  color: var(--text-secondary);
+  font-size: 15px;
+  font-weight: 500;
+}
+
+.form-field {
+  margin-bottom: 20px;
+}
+.form-field > label {
+  color: var(--text-primary);
+  display: block;
+  font-weight: 600;
+  margin-bottom: 8px;
+}
+.field-help,
+.field-error {
+  font-size: 13px;
+  margin-top: 6px;
+}
+.field-error {
+  color: var(--critical);
+  font-weight: 500;
+}
+.file-input {
+  background: var(--surface-muted);
+  border: 1px dashed var(--color-base-400);
+  border-radius: 12px;
+  cursor: pointer;
+  padding: 20px;
+  width: 100%;
+}
+.file-input::file-selector-button {
+  background: var(--surface);
+  border: 1px solid var(--separator);
+  border-radius: 10px;
+  color: var(--text-primary);
+  font-weight: 500;
+  margin-right: 12px;
+  padding: 8px 14px;
+}
+.color-input {
+  cursor: pointer;
+  height: 38px;
+  width: 64px;
+}
