@@ -77,6 +77,12 @@ export function isInCity([east, south]: GridPoint): boolean {
   return Math.abs(east) < CITY_RADIUS_BLOCKS && Math.abs(south) < CITY_RADIUS_BLOCKS;
 }
 
+export function isInPark([east, south]: GridPoint): boolean {
+  return PARKS.some(
+    ({ from, to }) => east > from[0] && east < to[0] && south > from[1] && south < to[1],
+  );
+}
+
 export function isMajorStreet(direction: 'northSouth' | 'eastWest', index: number): boolean {
   const majorIndexes = direction === 'northSouth' ? MAJOR_NORTH_SOUTH : MAJOR_EAST_WEST;
   return majorIndexes.has(index) || (Math.abs(index) > 24 && index % 5 === 0);

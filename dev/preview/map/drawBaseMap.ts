@@ -7,6 +7,7 @@ import {
   hashGridPoint,
   HIGHWAYS,
   isInCity,
+  isInPark,
   isMajorStreet,
   JORDAN_RIVER,
   PARKS,
@@ -17,6 +18,7 @@ import type { MapCamera } from './MapCamera';
 
 /** Streets closer together than this are thinned out. */
 const MIN_STREET_SPACING_PIXELS = 8;
+const OPAQUE_STREET_SPACING_PIXELS = 26;
 /** The share of blocks outside the city that are drawn as parks. */
 const PARK_FRACTION = 0.04;
 const MIN_LABEL_ZOOM = { park: 13.4, majorStreet: 13.8, street: 15 };
@@ -67,20 +69,27 @@ function drawBlocks(scene: Scene): void {
 }
 
 function getStreetWidth({ blockPixels, step }: Scene, isMajor: boolean): number {
-  return (blockPixels * step) ** 0.72 * (isMajor ? 0.44 : 0.22);
+  return (blockPixels * step) ** 0.72 * (isMajor ? 0.52 : 0.22);
 }
 
 function drawStreets(scene: Scene): void {
-  const { context, camera, project } = scene;
+  const { context, camera, project, step } = scene;
+  // Minor streets fade as they close up, so that the grid does not compete with the routes.
+  const minorOpacity = Math.min(1, (scene.blockPixels * step) / OPAQUE_STREET_SPACING_PIXELS);
+  const selectStreetStyle = (isMajor: boolean) => {
+    context.globalAlpha = isMajor ? 1 : minorOpacity;
+    return getStreetWidth(scene, isMajor);
+  };
   context.fillStyle = scene.style.road;
   for (const east of scene.columns) {
-    const width = getStreetWidth(scene, isMajorStreet('northSouth', east / scene.step));
+    const width = selectStreetStyle(isMajorStreet('northSouth', east / step));
     context.fillRect(project([east, 0]).x - width / 2, 0, width, camera.height);
   }
   for (const south of scene.rows) {
-    const width = getStreetWidth(scene, isMajorStreet('eastWest', south / scene.step));
+    const width = selectStreetStyle(isMajorStreet('eastWest', south / step));
     context.fillRect(0, project([0, south]).y - width / 2, camera.width, width);
   }
+  context.globalAlpha = 1;
 }
 
 function drawParks(scene: Scene): void {
@@ -93,7 +102,12 @@ function drawParks(scene: Scene): void {
     context.roundRect(...rectangle, inset * 1.5);
     context.fill();
     if (style.trees.length > 0) {
-      context.drawImage(getBlockTextures(style).park, ...rectangle);
+      for (const east of listMultiples(from[0], to[0] - 1, 1)) {
+        for (const south of listMultiples(from[1], to[1] - 1, 1)) {
+          const block = getRectangle(scene, [east, south], [east + 1, south + 1]);
+          context.drawImage(getBlockTextures(style).park, ...block);
+        }
+      }
     }
   }
 }
@@ -141,7 +155,7 @@ function drawLabels(scene: Scene): void {
   const getMinZoom = (isMajor: boolean) => MIN_LABEL_ZOOM[isMajor ? 'majorStreet' : 'street'];
   for (const east of scene.columns) {
     for (const south of scene.rows) {
-      if (!isInCity([east, south])) {
+      if (!isInCity([east, south]) || isInPark([east + 0.5, south + 0.5])) {
         continue;
       }
       if (south % labelStep === 0 && zoom >= getMinZoom(isMajorStreet('northSouth', east))) {
@@ -168,6 +182,7 @@ export function drawBaseMap(
   const rows = listMultiples(north, south, step);
   const scene = { context, camera, style, blockPixels, step, columns, rows, project };
 
+  context.imageSmoothingQuality = 'high';
   context.fillStyle = style.land;
   context.fillRect(0, 0, camera.width, camera.height);
   drawBlocks(scene);

@@ -23,6 +23,7 @@ interface LabelMarkerProps {
   offset?: number;
   /** Hides the label but keeps it mounted, which leaves the map's native children unchanged. */
   isHidden?: boolean;
+  isCritical?: boolean;
   onPress?: () => void;
 }
 
@@ -33,6 +34,7 @@ export function LabelMarker({
   placement,
   offset = LABEL_OFFSET,
   isHidden = false,
+  isCritical = false,
   onPress,
 }: LabelMarkerProps) {
   const styles = useStyles();
@@ -47,15 +49,24 @@ export function LabelMarker({
       anchor={anchor}
       width={maxWidth + (isBeside ? offset : 0)}
       height={LABEL_HEIGHT + (isBeside ? 0 : offset)}
-      appearanceKey={`${placement}:${text}`}
+      appearanceKey={`${placement}:${offset}:${isCritical}:${text}`}
       opacity={isHidden ? 0 : 1}
       zIndex={MAP_LAYERS.label}
       onPress={isHidden ? undefined : onPress}
     >
       <View
-        style={[styles.pill, isBeside && styles.beside, { maxWidth, [marginProperty]: offset }]}
+        style={[
+          styles.pill,
+          isBeside && styles.beside,
+          isCritical && styles.criticalPill,
+          { maxWidth, [marginProperty]: offset },
+        ]}
       >
-        <Text allowFontScaling={false} numberOfLines={1} style={styles.text}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.text, isCritical && styles.criticalText]}
+        >
           {text}
         </Text>
       </View>
@@ -67,12 +78,14 @@ const useStyles = createThemedStyles(theme => ({
   pill: {
     height: LABEL_HEIGHT,
     justifyContent: 'center',
-    paddingHorizontal: 7,
+    paddingHorizontal: 5,
     borderRadius: LABEL_HEIGHT / 2,
     borderWidth: 1,
     borderColor: theme.colors.separator,
     backgroundColor: theme.colors.surfaceFloating,
   },
+  criticalPill: { borderColor: theme.colors.critical, backgroundColor: theme.colors.criticalTint },
+  criticalText: { color: theme.colors.critical },
   beside: { alignSelf: 'flex-start' },
   text: { ...typography.caption, color: theme.colors.textPrimary },
 }));

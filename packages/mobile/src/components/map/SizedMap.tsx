@@ -1,24 +1,26 @@
 // The map once its size is known: camera commands, viewport reports and the marker animator.
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSettings } from '../../hooks/useSettings';
-import type { Camera, MapViewHandle } from '../../platform/map/types';
+import type { MapViewHandle } from '../../platform/map/types';
 import { useTheme } from '../../theme';
 import { MarkerAnimator, MarkerAnimatorContext } from './MarkerAnimator';
 import {
+  type Coordinate,
   getCameraViewport,
   getFittingCamera,
   getRegionViewport,
+  shiftCameraSouth,
   type Size,
   toLatLng,
 } from './projection';
 import type { MapContentProps } from './types';
+import { useCameraCommands } from './useCameraCommands';
 
 /** Keeps a fitted marker and its label inside the map. */
-const FIT_MARGIN = { horizontal: 36, vertical: 32 };
+const FIT_MARGIN = { horizontal: 40, vertical: 30 };
 
 interface SizedMapProps extends MapContentProps {
   size: Size;
@@ -29,6 +31,7 @@ export function SizedMap({
   size,
   initialCoordinates,
   padding: { top = 0, bottom = 0 } = {},
+  fitInsetBottom = 0,
   isInteractive = true,
   showsUserLocation = false,
   onPress,
@@ -39,16 +42,17 @@ export function SizedMap({
   const { MapView } = usePlatform().map;
   const { settings } = useSettings();
   const { isDark } = useTheme();
-  const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapViewHandle>(null);
 
   const mapPadding = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
   const paddedSize = { width: size.width, height: size.height - top - bottom };
   const fitSize = {
     width: paddedSize.width - 2 * FIT_MARGIN.horizontal,
-    height: paddedSize.height - 2 * FIT_MARGIN.vertical,
+    height: paddedSize.height - 2 * FIT_MARGIN.vertical - fitInsetBottom,
   };
-  const [initialCamera] = useState(() => getFittingCamera(initialCoordinates, fitSize));
+  const getCameraFor = (coordinates: readonly Coordinate[], maxZoom?: number) =>
+    shiftCameraSouth(getFittingCamera(coordinates, fitSize, maxZoom), fitInsetBottom / 2);
+  const [initialCamera] = useState(() => getCameraFor(initialCoordinates));
   const [viewport, setViewport] = useState(() => getCameraViewport(initialCamera, paddedSize));
   const [animator] = useState(() => new MarkerAnimator());
 
@@ -57,32 +61,11 @@ export function SizedMap({
     onViewportChange?.(viewport);
   }, [animator, onViewportChange, viewport]);
 
-  // The native map ignores camera commands until it is ready, so the last one is kept for then.
-  const isReadyRef = useRef(false);
-  const pendingCameraRef = useRef<Partial<Camera>>(null);
-
-  function applyCamera(camera: Partial<Camera>, isAnimated = true) {
-    if (!isReadyRef.current) {
-      pendingCameraRef.current = { ...pendingCameraRef.current, ...camera };
-    } else if (isAnimated && !isMotionReduced) {
-      mapRef.current?.animateCamera(camera);
-    } else {
-      mapRef.current?.setCamera(camera);
-    }
-  }
-
-  function handleMapReady() {
-    isReadyRef.current = true;
-    if (pendingCameraRef.current) {
-      mapRef.current?.setCamera(pendingCameraRef.current);
-      pendingCameraRef.current = null;
-    }
-  }
-
+  const { applyCamera, handleMapReady } = useCameraCommands(mapRef, mapPadding);
   useImperativeHandle(ref, () => ({
     fitCoordinates(coordinates, options) {
       if (coordinates.length > 0) {
-        applyCamera(getFittingCamera(coordinates, fitSize, options?.maxZoom), options?.isAnimated);
+        applyCamera(getCameraFor(coordinates, options?.maxZoom), options?.isAnimated);
       }
     },
     moveCamera({ center, zoom }, options) {

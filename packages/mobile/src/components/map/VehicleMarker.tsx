@@ -1,6 +1,6 @@
 // A marker's rotation also turns its text, so the arrow and the label are separate markers.
 import { useCallback, useRef, useState } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { VEHICLE_STATUS_STYLES } from '../../helpers/vehicleStatus';
 import type { MarkerHandle } from '../../platform/map/types';
@@ -8,14 +8,14 @@ import type { Vehicle } from '../../services/types';
 import { useTheme } from '../../theme';
 import { LabelMarker } from './LabelMarker';
 import { MAP_LAYERS } from './layers';
-import { TOUCH_TARGET_SIZE, VEHICLE_DIAMETER } from './markerSizes';
+import { SELECTED_VEHICLE_DIAMETER, TOUCH_TARGET_SIZE, VEHICLE_DIAMETER } from './markerSizes';
 import { type Coordinate, toLatLng } from './projection';
 import { useGlide } from './useGlide';
 import { ViewMarker } from './ViewMarker';
 
 const CENTER = TOUCH_TARGET_SIZE / 2;
 const RING_WIDTH = 2;
-const NORTH_ARROW_PATH = `M${CENTER} ${CENTER - 7.5}l5.6 13.4-5.6-3.2-5.6 3.2z`;
+const NORTH_ARROW_PATH = 'M0-6.4l4.7 11.2L0 2.2l-4.7 2.6z';
 
 interface VehicleMarkerProps {
   coordinate: Coordinate;
@@ -25,6 +25,7 @@ interface VehicleMarkerProps {
   label?: string;
   /** Null hides the label. */
   labelPlacement?: 'below' | 'above' | null;
+  isLabelCritical?: boolean;
   isSelected?: boolean;
   isAnimated?: boolean;
   onPress?: () => void;
@@ -37,11 +38,13 @@ export function VehicleMarker({
   accessibilityLabel,
   label,
   labelPlacement = 'below',
+  isLabelCritical,
   isSelected = false,
   isAnimated = true,
   onPress,
 }: VehicleMarkerProps) {
   const { colors } = useTheme();
+  const diameter = isSelected ? SELECTED_VEHICLE_DIAMETER : VEHICLE_DIAMETER;
   const arrowRef = useRef<MarkerHandle>(null);
   const labelRef = useRef<MarkerHandle>(null);
   // Later positions are sent as commands. A changed prop would jump ahead of the glide.
@@ -60,6 +63,8 @@ export function VehicleMarker({
         coordinate={initialCoordinate}
         text={label ?? ''}
         placement={labelPlacement ?? 'below'}
+        offset={diameter / 2 + 1}
+        isCritical={isLabelCritical}
         isHidden={label === undefined || labelPlacement === null}
         onPress={onPress}
       />
@@ -79,20 +84,20 @@ export function VehicleMarker({
           {isSelected && (
             <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={colors.accent} opacity={0.24} />
           )}
-          <Circle
-            cx={CENTER}
-            cy={CENTER}
-            r={(VEHICLE_DIAMETER - RING_WIDTH) / 2}
-            fill={colors[VEHICLE_STATUS_STYLES[status].markerColor]}
-            stroke={colors.markerOutline}
-            strokeWidth={RING_WIDTH}
-          />
-          <Path
-            d={NORTH_ARROW_PATH}
-            fill={colors.markerOutline}
-            stroke={colors.markerOutline}
-            strokeLinejoin="round"
-          />
+          <G transform={`translate(${CENTER} ${CENTER}) scale(${diameter / VEHICLE_DIAMETER})`}>
+            <Circle
+              r={(VEHICLE_DIAMETER - RING_WIDTH) / 2}
+              fill={colors[VEHICLE_STATUS_STYLES[status].markerColor]}
+              stroke={colors.markerOutline}
+              strokeWidth={RING_WIDTH}
+            />
+            <Path
+              d={NORTH_ARROW_PATH}
+              fill={colors.markerOutline}
+              stroke={colors.markerOutline}
+              strokeLinejoin="round"
+            />
+          </G>
         </Svg>
       </ViewMarker>
     </>

@@ -86,6 +86,11 @@ export function getFittingCamera(
   };
 }
 
+export function shiftCameraSouth({ center, zoom }: Camera, distancePoints: number): Camera {
+  const { x, y } = projectCoordinate({ lat: center.latitude, lng: center.longitude }, zoom);
+  return { center: toLatLng(unprojectPoint({ x, y: y + distancePoints }, zoom)), zoom };
+}
+
 export function getRegionViewport(region: Region, size: Size): Viewport {
   return {
     center: { lat: region.latitude, lng: region.longitude },

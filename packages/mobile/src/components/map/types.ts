@@ -26,6 +26,8 @@ export interface MapContentProps {
   /** The map opens on these. A single coordinate opens at street zoom. */
   initialCoordinates: readonly Coordinate[];
   padding?: MapPadding;
+  /** Further points above the bottom padding that fitted coordinates stay out of. */
+  fitInsetBottom?: number;
   isInteractive?: boolean;
   showsUserLocation?: boolean;
   onPress?: () => void;

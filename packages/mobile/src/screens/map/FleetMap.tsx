@@ -12,8 +12,10 @@ import { useOrganizationScope } from '../../hooks/useOrganizationScope';
 import { useRoute } from '../../hooks/useRoute';
 import { useVehicles } from '../../hooks/useVehicles';
 import type { Vehicle } from '../../services/types';
-import { CameraButtons } from './controls/CameraButtons';
+import { spacing } from '../../theme';
 import { FilterChips } from './controls/FilterChips';
+import { HeaderScrim } from './controls/HeaderScrim';
+import { LocateButton } from './controls/LocateButton';
 import { LocationBanner } from './controls/LocationBanner';
 import { MapHeader } from './controls/MapHeader';
 import { getOverviewCoordinates } from './fleet/overview';
@@ -43,7 +45,8 @@ export function FleetMap({ height }: FleetMapProps) {
   const { filter, selectedVehicleId, selectVehicle, selectGroup, clearSelection } = state;
   const filterRoute = useRoute(filter.routeId);
   const userLocation = useUserLocation();
-  const layout = useMapLayout(height);
+  const isPanelOpen = selectedVehicleId !== null || state.groupVehicleIds !== null;
+  const layout = useMapLayout(height, isPanelOpen);
 
   const mapRef = useRef<AppMapHandle>(null);
   const { viewport, camera } = useMapCamera(mapRef, selectedVehicleId);
@@ -89,7 +92,6 @@ export function FleetMap({ height }: FleetMapProps) {
     }
   }
 
-  const isPanelOpen = selectedVehicleId !== null || state.groupVehicleIds !== null;
   // A raised sheet handles the back button itself.
   useAndroidBack(isPanelOpen && !isSheetRaised, state.closePanel);
 
@@ -101,6 +103,7 @@ export function FleetMap({ height }: FleetMapProps) {
           accessibilityLabel={`Map of ${VEHICLE_NOUNS[filter.mode].plural}`}
           initialCoordinates={viewport ? [] : getOverview()}
           padding={layout.mapPadding}
+          fitInsetBottom={layout.fitInsetBottom}
           showsUserLocation={userLocation.isDotVisible}
           onPress={clearSelection}
           onPanDrag={camera.stopFollowing}
@@ -119,20 +122,22 @@ export function FleetMap({ height }: FleetMapProps) {
           )}
         </AppMap>
       )}
+      <HeaderScrim height={layout.mapPadding.top + spacing.lg} />
       <View style={[styles.controls, { top: layout.controlsTop }]}>
-        <MapHeader />
+        <MapHeader onShowAll={hasPositions ? showOverview : undefined} />
         {Boolean(vehicleCount) && (
           <FilterChips sampler={sampler} filter={filter} onChange={state.setFilter} />
         )}
         {userLocation.isBannerVisible && <LocationBanner onDismiss={userLocation.dismissBanner} />}
       </View>
-      <CameraButtons
-        sheetPosition={sheetPosition}
-        restingSheetPosition={height - layout.restingSheetHeight}
-        restingSheetHeight={layout.restingSheetHeight}
-        onFit={hasPositions ? showOverview : undefined}
-        onLocate={userLocation.isEnabled ? () => void showUserPosition() : undefined}
-      />
+      {userLocation.isEnabled && (
+        <LocateButton
+          sheetPosition={sheetPosition}
+          restingSheetPosition={height - layout.restingSheetHeight}
+          restingSheetHeight={layout.restingSheetHeight}
+          onPress={() => void showUserPosition()}
+        />
+      )}
       <Sheet
         ref={sheetRef}
         index={SHEET_INDEXES.resting}

@@ -1,10 +1,12 @@
 import Layers from 'lucide-react-native/icons/layers';
+import Scan from 'lucide-react-native/icons/scan';
 import School from 'lucide-react-native/icons/school';
 import Truck from 'lucide-react-native/icons/truck';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { VEHICLE_NOUNS } from '../../../helpers/wording';
 import { useMode } from '../../../hooks/useMode';
 import { useSettings } from '../../../hooks/useSettings';
 import { spacing } from '../../../theme';
@@ -14,7 +16,12 @@ const MODE_OPTIONS = [
   { value: 'school', label: 'School', icon: School },
 ] as const;
 
-export function MapHeader() {
+interface MapHeaderProps {
+  /** Omitted when there is nothing to show. */
+  onShowAll?: () => void;
+}
+
+export function MapHeader({ onShowAll }: MapHeaderProps) {
   const { mode, setMode, availableModes } = useMode();
   const { settings, updateSettings } = useSettings();
   const isSatellite = settings.mapType === 'satellite';
@@ -30,18 +37,27 @@ export function MapHeader() {
           onChange={setMode}
         />
       )}
-      <IconButton
-        icon={Layers}
-        label={isSatellite ? 'Show standard map' : 'Show satellite map'}
-        variant={isSatellite ? 'filled' : 'floating'}
-        style={styles.mapTypeButton}
-        onPress={() => updateSettings({ mapType: isSatellite ? 'standard' : 'satellite' })}
-      />
+      <View style={styles.buttons}>
+        {onShowAll && (
+          <IconButton
+            icon={Scan}
+            variant="floating"
+            label={`Show all ${VEHICLE_NOUNS[mode].plural}`}
+            onPress={onShowAll}
+          />
+        )}
+        <IconButton
+          icon={Layers}
+          label={isSatellite ? 'Show standard map' : 'Show satellite map'}
+          variant={isSatellite ? 'filled' : 'floating'}
+          onPress={() => updateSettings({ mapType: isSatellite ? 'standard' : 'satellite' })}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingHorizontal: spacing.screen, pointerEvents: 'box-none' },
-  mapTypeButton: { marginLeft: 'auto' },
+  buttons: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
 });

@@ -47,8 +47,8 @@ export const ClusterMarker = memo(function ClusterMarker({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   circle: {
-    minWidth: 34,
-    height: 34,
+    minWidth: 30,
+    height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 4,
@@ -60,10 +60,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   count: { ...typography.label, color: colors.white, fontVariant: ['tabular-nums'] },
   attentionDot: {
     position: 'absolute',
-    top: 5,
-    right: 5,
-    width: 13,
-    height: 13,
+    top: 7,
+    right: 7,
+    width: 12,
+    height: 12,
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.markerOutline,

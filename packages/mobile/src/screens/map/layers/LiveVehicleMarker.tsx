@@ -10,6 +10,7 @@ import type { LabelPlacement } from './placeLabels';
 interface LiveVehicleMarkerProps {
   vehicleId: string;
   status: VehicleStatus;
+  isLate: boolean;
   labelPlacement: LabelPlacement | null;
   isSelected: boolean;
   onPress: (vehicleId: string) => void;
@@ -19,6 +20,7 @@ interface LiveVehicleMarkerProps {
 export const LiveVehicleMarker = memo(function LiveVehicleMarker({
   vehicleId,
   status,
+  isLate,
   labelPlacement,
   isSelected,
   onPress,
@@ -34,7 +36,8 @@ export const LiveVehicleMarker = memo(function LiveVehicleMarker({
       coordinate={coordinate}
       headingDeg={vehicle.headingDeg}
       status={status}
-      label={getMarkerLabel(vehicle.label, status)}
+      label={getMarkerLabel(vehicle.label, status, isLate)}
+      isLabelCritical={isLate}
       labelPlacement={labelPlacement}
       accessibilityLabel={`${vehicle.label}, ${status}`}
       isSelected={isSelected}

@@ -49,6 +49,7 @@ export const VehicleLayer = memo(function VehicleLayer({
         key={marker.key}
         vehicleId={marker.vehicleId}
         status={marker.status}
+        isLate={marker.isLate}
         labelPlacement={marker.labelPlacement}
         isSelected={marker.vehicleId === selectedVehicleId}
         onPress={onVehiclePress}

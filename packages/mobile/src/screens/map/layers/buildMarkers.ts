@@ -10,6 +10,7 @@ export interface VehicleMarkerModel {
   key: string;
   vehicleId: string;
   status: VehicleStatus;
+  isLate: boolean;
   labelPlacement: LabelPlacement | null;
 }
 
@@ -24,8 +25,29 @@ export interface ClusterMarkerModel {
 
 export type MarkerModel = VehicleMarkerModel | ClusterMarkerModel;
 
-export function getMarkerLabel(vehicleLabel: string, status: VehicleStatus): string {
-  return joinDetails(vehicleLabel, status === 'offline' && 'offline');
+/** Leaves room for the state after a long name. */
+const MAX_NAME_LENGTH = 14;
+
+function shortenLabel(label: string): string {
+  const characters = [...label];
+  return characters.length > MAX_NAME_LENGTH
+    ? `${characters
+        .slice(0, MAX_NAME_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : label;
+}
+
+export function getMarkerLabel(
+  vehicleLabel: string,
+  status: VehicleStatus,
+  isLate: boolean,
+): string {
+  return joinDetails(
+    shortenLabel(vehicleLabel),
+    status === 'offline' && 'offline',
+    isLate && 'late',
+  );
 }
 
 function getSoleMember({ members }: MarkerGroup): VehicleSnapshot | undefined {
@@ -40,13 +62,16 @@ function buildLabelRequests(groups: MarkerGroup[], zoom: number, selectedId: str
       const { id, label } = member.vehicle;
       requests.push({
         id,
-        text: getMarkerLabel(label, member.status),
+        text: getMarkerLabel(label, member.status, member.attentionReason === 'late'),
         point: projectCoordinate(group.coordinate, zoom),
-        isRequired: id === selectedId || member.attentionReason !== null,
+        isImportant:
+          id === selectedId || member.status === 'offline' || member.attentionReason !== null,
       });
     }
   }
-  return requests.sort((first, second) => Number(second.isRequired) - Number(first.isRequired));
+  const getPriority = ({ id, isImportant }: LabelRequest) =>
+    Number(id === selectedId) + Number(isImportant);
+  return requests.sort((first, second) => getPriority(second) - getPriority(first));
 }
 
 function buildClusterModel({ coordinate, members }: MarkerGroup): ClusterMarkerModel {
@@ -79,7 +104,14 @@ export function buildMarkers(
       }
       const { id } = member.vehicle;
       const labelPlacement = placements.get(id) ?? null;
-      return { type: 'vehicle', key: id, vehicleId: id, status: member.status, labelPlacement };
+      return {
+        type: 'vehicle',
+        key: id,
+        vehicleId: id,
+        status: member.status,
+        isLate: member.attentionReason === 'late',
+        labelPlacement,
+      };
     })
     .sort((first, second) => (first.key < second.key ? -1 : 1));
 }

@@ -20,7 +20,7 @@ export interface MarkerGroup {
 /** A few vehicles cluster only where they overlap. A wider radius bounds a large fleet's markers. */
 function getClusterRadiusPoints(vehicleCount: number): number {
   if (vehicleCount <= 40) {
-    return 24;
+    return 25;
   }
   return vehicleCount <= 150 ? 44 : 68;
 }

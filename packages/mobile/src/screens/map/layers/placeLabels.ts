@@ -7,8 +7,6 @@ import {
 } from '../../../components/map/markerSizes';
 import type { Point } from '../../../components/map/projection';
 
-/** Markers are round, so a label may enter the corners of their squares. */
-const MARKER_SIZE = VEHICLE_DIAMETER - 4;
 const PLACEMENTS = ['below', 'above'] as const;
 
 export type LabelPlacement = (typeof PLACEMENTS)[number];
@@ -17,8 +15,8 @@ export interface LabelRequest {
   id: string;
   text: string;
   point: Point;
-  /** Shows the label below its marker if neither side is free. */
-  isRequired: boolean;
+  /** An important label may run under a marker if neither side is free. */
+  isImportant: boolean;
 }
 
 interface Box extends Point {
@@ -48,16 +46,23 @@ export function placeLabels(
   requests: readonly LabelRequest[],
   markerPoints: readonly Point[],
 ): Map<string, LabelPlacement> {
-  const boxes = markerPoints.map(point => ({ ...point, width: MARKER_SIZE, height: MARKER_SIZE }));
+  const markerBoxes = markerPoints.map(point => ({
+    ...point,
+    width: VEHICLE_DIAMETER,
+    height: VEHICLE_DIAMETER,
+  }));
+  const labelBoxes: Box[] = [];
   const placements = new Map<string, LabelPlacement>();
   for (const request of requests) {
-    const freePlacement = PLACEMENTS.find(candidate => {
+    const isClearOf = (boxes: Box[]) => (candidate: LabelPlacement) => {
       const labelBox = getLabelBox(request, candidate);
       return !boxes.some(box => doBoxesOverlap(box, labelBox));
-    });
-    const placement = freePlacement ?? (request.isRequired ? 'below' : undefined);
+    };
+    const candidates = PLACEMENTS.filter(isClearOf(labelBoxes));
+    const placement =
+      candidates.find(isClearOf(markerBoxes)) ?? (request.isImportant ? candidates[0] : undefined);
     if (placement) {
-      boxes.push(getLabelBox(request, placement));
+      labelBoxes.push(getLabelBox(request, placement));
       placements.set(request.id, placement);
     }
   }

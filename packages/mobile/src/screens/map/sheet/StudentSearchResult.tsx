@@ -49,7 +49,7 @@ export function StudentSearchResult({
               isCompact
               icon={ScanLine}
               title="No scan recorded today"
-              message={`No bus or student card matches “${studentRef}”. A student may be on board without having scanned.`}
+              message={`“${studentRef}” matches no bus and no card scan. A student can be on board without one.`}
             />
           );
         }

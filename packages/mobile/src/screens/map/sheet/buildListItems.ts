@@ -3,9 +3,6 @@ import type { Route } from '../../../services/types';
 import { ATTENTION_REASONS } from '../fleet/attention';
 import type { VehicleSnapshot } from '../fleet/snapshots';
 
-/** Delays within one step keep label order, so that rows do not swap with every position. */
-const DELAY_SORT_STEP_SECONDS = 5 * 60;
-
 /** A vehicle id or a section header. */
 export type ListItem = string | { title: string; count: number };
 
@@ -37,9 +34,11 @@ export function searchSnapshots(
 function compareUrgency(first: VehicleSnapshot, second: VehicleSnapshot): number {
   const getReasonRank = ({ attentionReason }: VehicleSnapshot) =>
     ATTENTION_REASONS.findIndex(reason => reason === attentionReason);
-  const getDelayStep = ({ attentionReason, delaySeconds }: VehicleSnapshot) =>
-    attentionReason === 'late' ? Math.floor(delaySeconds / DELAY_SORT_STEP_SECONDS) : 0;
-  return getReasonRank(first) - getReasonRank(second) || getDelayStep(second) - getDelayStep(first);
+  const getLateMinutes = ({ attentionReason, delaySeconds }: VehicleSnapshot) =>
+    attentionReason === 'late' ? Math.round(delaySeconds / 60) : 0;
+  return (
+    getReasonRank(first) - getReasonRank(second) || getLateMinutes(second) - getLateMinutes(first)
+  );
 }
 
 export function buildSection(title: string, snapshots: readonly VehicleSnapshot[]): ListItem[] {

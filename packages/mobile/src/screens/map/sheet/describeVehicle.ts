@@ -57,7 +57,7 @@ export function describeActivity(state: VehicleState, formatters: Formatters): s
     return inactivity ?? formatters.formatSpeed(state.vehicle.speedKmh);
   }
   const countdown = measureCountdown(arrival.remainingSeconds);
-  return countdown.unit ? `next stop ${formatMeasurement(countdown)}` : 'next stop due';
+  return countdown.unit ? `ETA\u00A0${formatMeasurement(countdown)}` : 'arriving';
 }
 
 /** Return the line beside the badge on the card. */
