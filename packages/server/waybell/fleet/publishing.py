@@ -33,6 +33,11 @@ def publish_vehicles(organization_id: UUID, vehicle_ids: Collection[UUID]) -> No
         publish_changes(organization_id, vehicles=VehicleSerializer.serialize_many(records), refetch=["sites"])
 
 
+def publish_site_change(organization_id: UUID) -> None:
+    if _batched_organization_id.get() != organization_id:
+        publish_changes(organization_id, refetch=["sites"])
+
+
 def publish_timetable_change(organization_id: UUID) -> None:
     """Invalidate the cached timetable, and make apps refetch every resource that depends on it."""
     if _batched_organization_id.get() == organization_id:

@@ -7,7 +7,6 @@ from django.db.models.signals import m2m_changed, post_delete, post_save, pre_de
 from django.dispatch import receiver
 
 from waybell.accounts.models import Organization, OrganizationScopedModel
-from waybell.core.changes import publish_changes
 from waybell.fleet.models import (
     Holiday,
     Route,
@@ -20,7 +19,7 @@ from waybell.fleet.models import (
     Vehicle,
     VehicleState,
 )
-from waybell.fleet.publishing import publish_timetable_change, publish_vehicles
+from waybell.fleet.publishing import publish_site_change, publish_timetable_change, publish_vehicles
 from waybell.fleet.services import remove_stop_from_routes
 from waybell.fleet.timetable import invalidate_timetable
 
@@ -36,7 +35,7 @@ def handle_vehicle_save(instance: Vehicle, created: bool, **kwargs: Any) -> None
 
 @receiver(post_save, sender=Site)
 def handle_site_save(instance: Site, **kwargs: Any) -> None:
-    publish_changes(instance.organization_id, refetch=["sites"])
+    publish_site_change(instance.organization_id)
 
 
 @receiver(post_save, sender=Organization)

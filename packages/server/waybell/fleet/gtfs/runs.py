@@ -57,7 +57,7 @@ def read_runs(
             raise GtfsError(f"The feed has more than {MAX_RUN_COUNT:,} runs. Import only the routes that you track.")
 
     if open_ended_count:
-        feed.warnings.append(f"{open_ended_count} trips lack their first or last time. It is estimated at 25 km/h.")
+        feed.warnings.append(f"Trips without a first or last time, which is estimated at 25 km/h: {open_ended_count}.")
     for run in runs:
         if run.stop_times[-1] > MAX_STOP_TIME_SECONDS:
             raise GtfsError(f"Trip {run.id!r} must end before 48:00:00.")
