@@ -43,7 +43,7 @@ def build_date_filter(method: str, help_text: str) -> django_filters.DateFilter:
     )
 
 
-class AlertFilter(django_filters.FilterSet):
+class AlertFilter(django_filters.FilterSet):  # type: ignore[misc]  # django-filter has no type information.
     # from is a keyword, so it cannot be assigned by name.
     locals()["from"] = build_date_filter("filter_from", "The first date. The default makes the range 7 days.")
     to = build_date_filter("filter_to", "The last date, at most 89 days after from. The default is today.")

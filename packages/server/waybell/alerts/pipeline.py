@@ -106,7 +106,8 @@ def get_sample_values(
         return {}
     if alert_type is AlertType.OFF_ROUTE:
         return trip.offsets_meters if trip.has_real_line else {}
-    if trip.delay_seconds is None:
+    # Until it departs, a late run is the subject of trip_not_started.
+    if trip.delay_seconds is None or not trip.has_departed:
         return {}
     return {movement.live_fixes[-1].timestamp: trip.delay_seconds}
 

@@ -68,6 +68,6 @@ def build_incident(signal: SosSignal) -> Incident:
         lat=signal.lat if has_coordinates else state.lat,
         lng=signal.lng if has_coordinates else state.lng,
     )
-    if trip := Trip.objects.filter(pk=state.current_trip_id).first():
+    if state.current_trip_id and (trip := Trip.objects.filter(pk=state.current_trip_id).first()):
         return incident._replace(route_id=trip.route_id, route_name=trip.route_name, trip_id=trip.id)
     return incident

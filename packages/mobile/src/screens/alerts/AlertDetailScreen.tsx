@@ -1,8 +1,7 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { RemovedState } from '../../components/RemovedState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
@@ -13,7 +12,7 @@ import { AlertDetail } from './AlertDetail';
 import { ALERT_MAP_HEIGHT } from './AlertMap';
 import { useAlert } from './useAlert';
 
-export function AlertDetailScreen({ route, navigation }: RootScreenProps<'AlertDetail'>) {
+export function AlertDetailScreen({ route }: RootScreenProps<'AlertDetail'>) {
   const query = useAlert(route.params.alertId);
   return (
     <Screen hasBottomInset>
@@ -29,15 +28,7 @@ export function AlertDetailScreen({ route, navigation }: RootScreenProps<'AlertD
             <Skeleton height={68} radius={radii.card} />
           </SkeletonGroup>
         }
-        notFound={
-          <EmptyState
-            icon={BellOff}
-            tone="neutral"
-            title="Alert not found"
-            message="It no longer exists, or belongs to another organization."
-            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-          />
-        }
+        notFound={<RemovedState noun="alert" />}
       >
         {alert => <AlertDetail key={alert.id} alert={alert} onRefresh={query.refetch} />}
       </QueryBoundary>

@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 
 import { VEHICLE_ICONS } from '../../components/vehicleIcons';
 import { getVehicleStatus, VEHICLE_STATUS_STYLES } from '../../helpers/vehicleStatus';
+import { formatLastSeen } from '../../helpers/wording';
 import { type Formatters, useFormatters } from '../../hooks/useFormatters';
 import { useMode } from '../../hooks/useMode';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -62,7 +63,7 @@ export function AlertVehicle({ vehicleId }: AlertVehicleProps) {
 
 function formatStatus({ status, speedKmh, lastUpdate }: Vehicle, formatters: Formatters): string {
   if (status === 'offline') {
-    return lastUpdate ? `Last seen ${formatters.formatDateTime(lastUpdate)}` : 'Never reported';
+    return formatLastSeen(lastUpdate, formatters);
   }
   return status === 'moving' ? `Now ${formatters.formatSpeed(speedKmh)}` : 'Now idle';
 }

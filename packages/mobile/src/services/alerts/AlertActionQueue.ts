@@ -44,6 +44,12 @@ interface AlertActionQueueOptions {
   onSettled: (alert: Alert) => void;
 }
 
+export function loadQueueState(
+  storage: Pick<KeyValueStorage, 'getItem'>,
+): Promise<AlertQueueState | null> {
+  return loadValue(storage, STORAGE_KEY, FORMAT_VERSION);
+}
+
 /** Status changes that the server has not confirmed. They are stored first, then sent in order. */
 export class AlertActionQueue {
   readonly store = createStore<AlertQueueState>(() => ({ actions: [], rejectedActions: [] }));
@@ -161,11 +167,7 @@ export class AlertActionQueue {
   }
 
   private restoreState(): Promise<void> {
-    this.restoration ??= loadValue<AlertQueueState>(
-      this.options.storage,
-      STORAGE_KEY,
-      FORMAT_VERSION,
-    ).then(stored => {
+    this.restoration ??= loadQueueState(this.options.storage).then(stored => {
       if (stored) {
         this.store.setState(({ actions }) => ({
           actions: [...stored.actions, ...actions],

@@ -100,7 +100,7 @@ def check_late_starts(context: CheckContext) -> None:
         service_date__in={service_date for _, service_date in alerts_by_run},
     )
     for run_id, service_date, started_at in trips.values_list("run_id", "service_date", "started_at"):
-        if alert := alerts_by_run.get((run_id, service_date)):
+        if service_date and (alert := alerts_by_run.get((run_id, service_date))):
             ended_at = max(started_at, alert.occurred_at)
             changes[get_episode_id(alert)] = ConditionChange(ended_at=ended_at)
     update_alert_conditions(changes=changes)

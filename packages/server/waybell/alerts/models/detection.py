@@ -1,7 +1,6 @@
 """Detector thresholds, and the detector state that outlives a process."""
 
 from collections.abc import Iterable
-from typing import Self
 from uuid import UUID
 
 from django.core.validators import BaseValidator, MaxValueValidator, MinValueValidator
@@ -89,13 +88,13 @@ class AlertSettings(models.Model):
         return "Alert settings"
 
     @classmethod
-    def load(cls, organization_id: UUID) -> Self:
+    def load(cls, organization_id: UUID) -> "AlertSettings":
         return cls.load_many([organization_id])[organization_id]
 
     @classmethod
-    def load_many(cls, organization_ids: Iterable[UUID]) -> dict[UUID, Self]:
-        defaults = {key: cls(organization_id=key) for key in set(organization_ids)}
-        return defaults | cls._default_manager.in_bulk(defaults)
+    def load_many(cls, organization_ids: Iterable[UUID]) -> dict[UUID, "AlertSettings"]:
+        defaults = {key: AlertSettings(organization_id=key) for key in set(organization_ids)}
+        return defaults | cls.objects.in_bulk(defaults)
 
 
 class VehicleEpisode(models.Model):
