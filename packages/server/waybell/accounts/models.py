@@ -109,6 +109,7 @@ class Membership(OrganizationScopedModel):
     created_at = models.DateTimeField(auto_now_add=True)
 
     class Meta:
+        verbose_name = "member"
         constraints = [models.UniqueConstraint(fields=["user", "organization"], name="membership_is_unique")]
 
     def __str__(self) -> str:
