@@ -3,5 +3,28 @@ import os
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+# Loads the Django apps, which the imports below need.
+django_application = get_asgi_application()
 
-application = get_asgi_application()
+from channels.routing import ProtocolTypeRouter, URLRouter  # noqa: E402
+
+from waybell.core.body_limit import BodyLimitMiddleware  # noqa: E402
+from waybell.realtime.routing import websocket_urlpatterns  # noqa: E402
+
+KIB = 1024
+MIB = 1024 * KIB
+# The upload limits exceed those of their views, which can then explain a refusal in their own terms.
+MAX_BODY_BYTES_BY_PATH_PREFIX = {
+    "/ingest/positions": 2 * MIB,
+    "/ingest/attendance": 2 * MIB,
+    "/me/photo": 8 * MIB,
+    "/console/": 16 * MIB,
+    "": 64 * KIB,
+}
+
+application = ProtocolTypeRouter(
+    {
+        "http": BodyLimitMiddleware(django_application, MAX_BODY_BYTES_BY_PATH_PREFIX),
+        "websocket": URLRouter(websocket_urlpatterns),
+    }
+)
