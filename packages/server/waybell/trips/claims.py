@@ -1,12 +1,12 @@
 """Which runs already have a trip."""
 
 from collections import defaultdict
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Iterable
 from uuid import UUID
 
 from waybell.trips.matching.matcher import Matcher
 from waybell.trips.matching.plans import RunKey
-from waybell.trips.matching.starting import RunClaim
+from waybell.trips.matching.starting import RunClaim, create_completed_claim
 from waybell.trips.models import Trip, TripState
 
 
@@ -17,22 +17,25 @@ class RunClaims:
         self._find_run_keys = find_run_keys
         self._stored: dict[RunKey, list[RunClaim]] | None = None
         self._unsaved: dict[RunKey, list[RunClaim]] = defaultdict(list)
-        self._unsaved_trip_ids: set[UUID] = set()
+        self._ignored_trip_ids: set[UUID] = set()
 
     def find_claims(self, run_key: RunKey) -> list[RunClaim]:
         if self._stored is None:
             self._stored = _load_claims(self._find_run_keys())
-        stored_claims = [claim for claim in self._stored[run_key] if claim.trip_id not in self._unsaved_trip_ids]
+        stored_claims = [claim for claim in self._stored[run_key] if claim.trip_id not in self._ignored_trip_ids]
         return stored_claims + self._unsaved[run_key]
+
+    def ignore_trips(self, trip_ids: Iterable[UUID]) -> None:
+        self._ignored_trip_ids.update(trip_ids)
 
     def add_trips(self, matcher: Matcher) -> None:
         """Replace the stored claims of the matcher's trips by their present ones."""
         for trip, plan, is_completed, _ in matcher.ended_trips:
-            self._unsaved_trip_ids.add(trip.id)
+            self._ignored_trip_ids.add(trip.id)
             if is_completed and plan and plan.run_key:
-                self._unsaved[plan.run_key].append(RunClaim(trip.id, has_departed=True, is_completed=True))
+                self._unsaved[plan.run_key].append(create_completed_claim(trip))
         if active_trip := matcher.active_trip:
-            self._unsaved_trip_ids.add(active_trip.id)
+            self._ignored_trip_ids.add(active_trip.id)
             if active_trip.run_id and active_trip.service_date:
                 claim = RunClaim(active_trip.id, active_trip.has_departed, is_completed=False)
                 self._unsaved[active_trip.run_id, active_trip.service_date].append(claim)
@@ -43,9 +46,10 @@ def _load_claims(run_keys: Collection[RunKey]) -> dict[RunKey, list[RunClaim]]:
         run_id__in={run_id for run_id, _ in run_keys},
         service_date__in={service_date for _, service_date in run_keys},
         state__in=[TripState.ACTIVE, TripState.COMPLETED],
-    ).values_list("run_id", "service_date", "id", "has_departed", "state")
+    ).values_list("run_id", "service_date", "id", "has_departed", "state", "arrival_times__0")
     claims: dict[RunKey, list[RunClaim]] = defaultdict(list)
-    for run_id, service_date, trip_id, has_departed, state in rows:
+    for run_id, service_date, trip_id, has_departed, state, departure_time in rows:
         if run_id and service_date:
-            claims[run_id, service_date].append(RunClaim(trip_id, has_departed, state == TripState.COMPLETED))
+            is_completed = state == TripState.COMPLETED and departure_time is not None
+            claims[run_id, service_date].append(RunClaim(trip_id, has_departed, is_completed))
     return claims

@@ -1,9 +1,12 @@
-"""Arrival estimates and delays. Times are Unix seconds, and nothing here does I/O or reads a clock."""
+"""Arrival estimates and delays, as described in docs/eta.md. Times are Unix seconds, and nothing here does I/O."""
 
 from collections.abc import Mapping, Sequence
+from statistics import median_high
 from uuid import UUID
 
 from waybell.fleet.movement import Fix
+from waybell.trips.matching.following import is_moving
+from waybell.trips.matching.line import measure_meters
 from waybell.trips.matching.plans import TripPlan
 from waybell.trips.matching.state import TrackedTrip
 
@@ -12,9 +15,24 @@ SegmentKey = tuple[UUID, UUID]
 Samples = Sequence[Sequence[int]]
 
 DAY_SECONDS = 24 * 3600
-TIMETABLE_WEIGHT = 1.0
-TIME_OF_DAY_SCALE_SECONDS = 2 * 3600
-EARLY_BIAS = 0.9
+# The timetable counts as this many samples.
+TIMETABLE_WEIGHT = 2
+# A sample whose time of day differs by this much counts half.
+HALF_WEIGHT_SECONDS = 2 * 3600
+# A sample counts as at most this multiple of the median plus this margin, so a breakdown is not learned.
+MAX_SAMPLE_RATIO = 2
+MAX_SAMPLE_MARGIN_SECONDS = 30
+# Drivers make up for lateness and slow down when early, by this fraction at this delay or more.
+RECOVERY_FRACTION = 0.05
+FULL_RECOVERY_DELAY_SECONDS = 300
+# Estimates are deliberately early, because riders miss a bus that arrives before its estimate.
+LEAD_FRACTION = 0.1
+MAX_LEAD_SECONDS = 120
+# Travel times include standing at stops and lights, of which a moving vehicle has less ahead.
+MOVING_LEAD_FRACTION = 0.2
+MAX_MOVING_LEAD_SECONDS = 12
+# The straight-line speed of a spare vehicle on its way to the route.
+APPROACH_METERS_PER_SECOND = 7
 
 
 def get_segment_key(plan: TripPlan, stop_index: int) -> SegmentKey:
@@ -24,40 +42,47 @@ def get_segment_key(plan: TripPlan, stop_index: int) -> SegmentKey:
 
 def estimate_segment_seconds(plan: TripPlan, stop_index: int, samples: Samples, timestamp: float) -> float | None:
     """Return the expected travel time to stop_index from the stop before it, or None if nothing is known."""
-    total_weight = total_seconds = 0.0
-    if plan.timetable_seconds:
-        total_weight, total_seconds = TIMETABLE_WEIGHT, TIMETABLE_WEIGHT * plan.timetable_seconds[stop_index - 1]
+    planned_seconds = plan.timetable_seconds[stop_index - 1 : stop_index]
+    if not samples:
+        return planned_seconds[0] if planned_seconds else None
+    median_seconds = median_high([*planned_seconds, *(sample[1] for sample in samples)])
+    max_seconds = MAX_SAMPLE_RATIO * median_seconds + MAX_SAMPLE_MARGIN_SECONDS
+    total_weight: float = TIMETABLE_WEIGHT * len(planned_seconds)
+    total_seconds = TIMETABLE_WEIGHT * sum(planned_seconds)
     for arrival_time, travel_seconds in samples:
         time_of_day_gap = (timestamp - arrival_time + DAY_SECONDS / 2) % DAY_SECONDS - DAY_SECONDS / 2
-        weight = 1 / (1 + (time_of_day_gap / TIME_OF_DAY_SCALE_SECONDS) ** 2)
+        weight = 1 / (1 + (time_of_day_gap / HALF_WEIGHT_SECONDS) ** 2)
         total_weight += weight
-        total_seconds += weight * travel_seconds
-    return total_seconds / total_weight if total_weight else None
+        total_seconds += weight * min(travel_seconds, max_seconds)
+    return total_seconds / total_weight
 
 
-def estimate_next_arrival(trip: TrackedTrip, plan: TripPlan, timestamp: float) -> float | None:
-    """Return the arrival time at the next stop, for a vehicle that was last seen at timestamp."""
-    if not trip.has_departed:
-        return max([timestamp, *plan.planned_times[:1]])
-    if trip.segment_seconds is None:
-        return None
-    return timestamp + EARLY_BIAS * (1 - _get_segment_fraction(trip, plan)) * trip.segment_seconds
+def update_estimates(trip: TrackedTrip, plan: TripPlan | None, last_fix: Fix) -> None:
+    """Set the trip's next stop, the arrival time there, and its delay."""
+    if plan is None or trip.next_stop_index == len(plan.route.stops):
+        trip.next_stop_id = trip.eta_next_stop = trip.delay_seconds = None
+        return
+    trip.next_stop_id = plan.route.stops[trip.next_stop_index].id
+    trip.delay_seconds = compute_delay_seconds(trip, plan, last_fix.timestamp)
+    travel_seconds = _compute_seconds_to_next_stop(trip, plan)
+    trip.eta_next_stop = None if travel_seconds is None else _compute_arrival_time(trip, plan, last_fix, travel_seconds)
 
 
 def estimate_arrivals(
-    trip: TrackedTrip, plan: TripPlan, histories: Mapping[SegmentKey, Samples], timestamp: float
+    trip: TrackedTrip, plan: TripPlan, last_fix: Fix, histories: Mapping[SegmentKey, Samples]
 ) -> dict[int, int]:
     """Return arrival times by stop index, from the next stop up to the first segment of which nothing is known."""
-    arrival_time = estimate_next_arrival(trip, plan, timestamp)
-    if arrival_time is None:
+    travel_seconds = _compute_seconds_to_next_stop(trip, plan)
+    if travel_seconds is None or trip.next_stop_index == len(plan.route.stops):
         return {}
-    arrival_times = {trip.next_stop_index: round(arrival_time)}
+    arrival_times = {trip.next_stop_index: _compute_arrival_time(trip, plan, last_fix, travel_seconds)}
     for index in range(trip.next_stop_index + 1, len(plan.route.stops)):
-        seconds = estimate_segment_seconds(plan, index, histories.get(get_segment_key(plan, index), ()), timestamp)
-        if seconds is None:
+        samples = histories.get(get_segment_key(plan, index), ())
+        segment_seconds = estimate_segment_seconds(plan, index, samples, last_fix.timestamp)
+        if segment_seconds is None:
             break
-        arrival_time += EARLY_BIAS * seconds
-        arrival_times[index] = round(arrival_time)
+        travel_seconds += segment_seconds
+        arrival_times[index] = _compute_arrival_time(trip, plan, last_fix, travel_seconds)
     return arrival_times
 
 
@@ -70,21 +95,32 @@ def compute_delay_seconds(trip: TrackedTrip, plan: TripPlan, timestamp: float) -
     if trip.next_stop_index == len(plan.planned_times):
         return round((trip.arrival_times[-1] or timestamp) - plan.planned_times[-1])
     start_time, end_time = plan.planned_times[trip.next_stop_index - 1 : trip.next_stop_index + 1]
-    return round(timestamp - start_time - _get_segment_fraction(trip, plan) * (end_time - start_time))
+    return round(timestamp - start_time - _compute_segment_fraction(trip, plan) * (end_time - start_time))
 
 
-def update_estimates(trip: TrackedTrip, plan: TripPlan | None, last_fix: Fix) -> None:
-    """Set the trip's next stop, the arrival time there, and its delay."""
-    if plan is None or trip.next_stop_index == len(plan.route.stops):
-        trip.next_stop_id = trip.eta_next_stop = trip.delay_seconds = None
-        return
-    arrival_time = estimate_next_arrival(trip, plan, last_fix.timestamp)
-    trip.next_stop_id = plan.route.stops[trip.next_stop_index].id
-    trip.eta_next_stop = None if arrival_time is None else round(arrival_time)
-    trip.delay_seconds = compute_delay_seconds(trip, plan, last_fix.timestamp)
+def _compute_seconds_to_next_stop(trip: TrackedTrip, plan: TripPlan) -> float | None:
+    if not trip.has_departed or trip.next_stop_index == len(plan.route.stops):
+        return 0
+    if trip.segment_seconds is None:
+        return None
+    return (1 - _compute_segment_fraction(trip, plan)) * trip.segment_seconds
 
 
-def _get_segment_fraction(trip: TrackedTrip, plan: TripPlan) -> float:
+def _compute_arrival_time(trip: TrackedTrip, plan: TripPlan, last_fix: Fix, travel_seconds: float) -> int:
+    start_time = last_fix.timestamp
+    if not trip.has_departed:
+        start_time = max([start_time, *plan.planned_times[:1]])
+    elif trip.is_awaiting_vehicle:
+        start_time += measure_meters(last_fix, trip.matched_fix) / APPROACH_METERS_PER_SECOND
+    lateness = max(-1, min(1, (trip.delay_seconds or 0) / FULL_RECOVERY_DELAY_SECONDS))
+    travel_seconds *= 1 - RECOVERY_FRACTION * lateness
+    lead_seconds = min(LEAD_FRACTION * travel_seconds, MAX_LEAD_SECONDS)
+    if trip.has_departed and is_moving(last_fix):
+        lead_seconds += min(MOVING_LEAD_FRACTION * travel_seconds, MAX_MOVING_LEAD_SECONDS)
+    return round(start_time + travel_seconds - lead_seconds)
+
+
+def _compute_segment_fraction(trip: TrackedTrip, plan: TripPlan) -> float:
     start_meters, end_meters = plan.line.stop_distances[trip.next_stop_index - 1 : trip.next_stop_index + 1]
     if end_meters <= start_meters:
         return 1

@@ -7,11 +7,14 @@ from waybell.core.changes import publish_changes
 from waybell.fleet.movement import VehicleMovement
 from waybell.trips.batch import TripBatch
 from waybell.trips.matching.matcher import Matcher
-from waybell.trips.matching.state import TrackedTrip
+from waybell.trips.matching.state import MatcherState, TrackedTrip
 from waybell.trips.models import Trip
 from waybell.trips.progress import TripBatchResult, TripProgress
 from waybell.trips.rows import save_rows
 from waybell.trips.traces import extend_trace
+
+# A fix that is late by less was overtaken in transit, and would not change the stop times noticeably.
+MAX_REORDERING_SECONDS = 60
 
 
 def advance_trips(movements: Sequence[VehicleMovement], now: datetime) -> TripBatchResult:
@@ -28,14 +31,19 @@ def advance_trips(movements: Sequence[VehicleMovement], now: datetime) -> TripBa
         if item.matcher.ended_trips or item.stored_row_key != item.get_row_key():
             batch.claims.add_trips(item.matcher)
         if movement.late_fixes:
-            state, first_time = item.matcher.state, movement.late_fixes[0].timestamp
-            state.unmatched_since = min(first_time, state.unmatched_since or first_time)
+            _request_rematch(item.matcher.state, movement.late_fixes[0].timestamp)
     _extend_ended_traces([movement for movement in movements if movement.late_fixes])
     result = batch.save(now)
     for item in batch.vehicles:
         if item.fixes and (trip := item.matcher.active_trip):
             result.progress[item.vehicle_state.vehicle_id] = _build_progress(item.matcher, trip)
     return result
+
+
+def _request_rematch(state: MatcherState, late_time: float) -> None:
+    """Leave it to the periodic review, so that a buffer that is uploaded fix by fix is not matched once per fix."""
+    if state.last_fix and state.last_fix.timestamp - late_time > MAX_REORDERING_SECONDS:
+        state.unmatched_since = min(late_time, state.unmatched_since or late_time)
 
 
 def _build_progress(matcher: Matcher, trip: TrackedTrip) -> TripProgress:

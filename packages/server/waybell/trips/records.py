@@ -9,6 +9,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from waybell.fleet.models import Stop
+from waybell.fleet.movement import Fix
 from waybell.fleet.timetable import get_timetable
 from waybell.trips.eta import estimate_arrivals, get_segment_key
 from waybell.trips.learning import load_histories
@@ -118,8 +119,8 @@ def load_stop_events(organization_id: UUID, trips: Sequence[Trip]) -> dict[UUID,
 
 def load_arrival_estimates(catalog: PlanCatalog, states: Sequence[MatcherState]) -> dict[UUID, dict[int, int]]:
     """Return the estimated arrival times as of each vehicle's last fix, by trip id and stop index."""
-    planned_trips: list[tuple[TrackedTrip, TripPlan, float]] = [
-        (state.trip, plan, state.last_fix.timestamp)
+    planned_trips: list[tuple[TrackedTrip, TripPlan, Fix]] = [
+        (state.trip, plan, state.last_fix)
         for state in states
         if state.trip and not state.trip.is_expired and state.last_fix and (plan := catalog.get_trip_plan(state.trip))
         # After a route edit, the stop indexes are out of date until the trip is replanned.
@@ -132,4 +133,4 @@ def load_arrival_estimates(catalog: PlanCatalog, states: Sequence[MatcherState])
             for index in range(trip.next_stop_index + 1, len(plan.route.stops))
         }
     )
-    return {trip.id: estimate_arrivals(trip, plan, histories, timestamp) for trip, plan, timestamp in planned_trips}
+    return {trip.id: estimate_arrivals(trip, plan, last_fix, histories) for trip, plan, last_fix in planned_trips}

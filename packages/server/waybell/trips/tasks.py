@@ -10,24 +10,27 @@ from waybell.trips.matching.plans import get_catalog
 from waybell.trips.matching.replanning import is_plan_outdated
 from waybell.trips.matching.state import decode_state
 from waybell.trips.models import MatcherRecord
+from waybell.trips.rematching import rematch_trips
 from waybell.trips.services import review_trip
 
 logger = logging.getLogger(__name__)
 
 
 @periodic_task(timedelta(seconds=15))
-def review_trips_now() -> None:
+def run_trip_review() -> None:
     review_trips(timezone.now())
 
 
 def review_trips(now: datetime) -> None:
-    """Do what the next position would do for vehicles that send none: apply timetable changes, and end trips."""
+    """Match late positions. For vehicles that send no positions, apply timetable changes and end overdue trips."""
     rows = list(MatcherRecord.objects.values_list("vehicle__organization_id", "vehicle_id", "data"))
     timetables = get_timetables({organization_id for organization_id, _, _ in rows})
     for organization_id, vehicle_id, data in rows:
         try:
             state = decode_state(data)
-            if state.trip is not None and not state.trip.is_expired:
+            if state.unmatched_since is not None:
+                rematch_trips(organization_id=organization_id, vehicle_id=vehicle_id, now=now)
+            elif state.trip is not None and not state.trip.is_expired:
                 plan = get_catalog(timetables[organization_id]).get_trip_plan(state.trip)
                 if is_plan_outdated(state.trip, plan) or is_overdue(state, plan, now.timestamp()):
                     review_trip(organization_id=organization_id, vehicle_id=vehicle_id, now=now)

@@ -15,8 +15,10 @@ ABANDON_SECONDS = 30 * 60
 TERMINAL_METERS = 250
 TERMINAL_DWELL_SECONDS = 120
 NEARLY_COMPLETE_FRACTION = 0.9
-# The average speed, in meters per second, at which a vehicle can have reached the last stop between two fixes.
-UNOBSERVED_SPEED = 8
+# A departure is on time up to this early.
+MAX_EARLY_SECONDS = 60
+# Between two fixes, a vehicle can have averaged this speed or that of either fix.
+UNOBSERVED_SPEED_KMH = 30
 
 
 def compute_deadline(trip: TrackedTrip, plan: TripPlan | None, last_fix: Fix) -> float:
@@ -40,6 +42,13 @@ def is_nearly_complete(trip: TrackedTrip, line: RouteLine) -> bool:
     return trip.has_departed and (
         trip.progress_meters >= start_meters + NEARLY_COMPLETE_FRACTION * (end_meters - start_meters)
     )
+
+
+def is_false_start(trip: TrackedTrip, plan: TripPlan) -> bool:
+    """Return whether a trip whose vehicle is back at the first stop was only its empty drive to that stop."""
+    departure_time = trip.arrival_times[0]
+    is_early = departure_time is None or departure_time < min(plan.planned_times, default=0) - MAX_EARLY_SECONDS
+    return is_early and bool(plan.planned_times) and not trip.is_awaiting_vehicle
 
 
 def has_reached_end(trip: TrackedTrip, line: RouteLine, previous_fix: Fix, fix: Fix) -> bool:
@@ -73,5 +82,6 @@ def has_reached_end(trip: TrackedTrip, line: RouteLine, previous_fix: Fix, fix: 
 
 def _has_passed_end_unobserved(trip: TrackedTrip, line: RouteLine, previous_fix: Fix, fix: Fix) -> bool:
     path_meters = line.stop_distances[-1] - trip.progress_meters + measure_meters(line.stops[-1], fix)
-    max_path_meters = (fix.timestamp - previous_fix.timestamp) * UNOBSERVED_SPEED + STOP_RADIUS_METERS
+    speed_kmh = max(UNOBSERVED_SPEED_KMH, previous_fix.speed_kmh, fix.speed_kmh)
+    max_path_meters = (fix.timestamp - previous_fix.timestamp) * speed_kmh / 3.6 + STOP_RADIUS_METERS
     return trip.matched_fix == previous_fix and path_meters <= max_path_meters

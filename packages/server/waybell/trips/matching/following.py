@@ -171,7 +171,11 @@ def _record_unconfirmed_arrivals(trip: TrackedTrip, line: RouteLine, previous_fi
 
 
 def _is_at_previous_stop(trip: TrackedTrip, line: RouteLine, stop_index: int) -> bool:
-    return measure_meters(line.stops[trip.next_stop_index - 1], line.stops[stop_index]) <= 2 * STOP_RADIUS_METERS
+    """Return whether both the vehicle and the stop at stop_index are near the stop that it passed last."""
+    previous_index = trip.next_stop_index - 1
+    meters_driven = trip.progress_meters - line.stop_distances[previous_index]
+    meters_apart = measure_meters(line.stops[previous_index], line.stops[stop_index])
+    return max(meters_driven, meters_apart) <= 2 * STOP_RADIUS_METERS
 
 
 def _set_progress(trip: TrackedTrip, fix: Fix, distance_meters: float) -> None:

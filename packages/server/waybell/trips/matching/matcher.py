@@ -9,17 +9,19 @@ from waybell.trips.matching.ending import (
     PARKING_SECONDS,
     compute_deadline,
     has_reached_end,
+    is_false_start,
     is_nearly_complete,
 )
 from waybell.trips.matching.following import advance_to_distance, follow_route, is_moving
 from waybell.trips.matching.line import measure_meters
+from waybell.trips.matching.paths import WAITING_RADIUS_METERS
 from waybell.trips.matching.plans import RunKey, TripPlan
 from waybell.trips.matching.replanning import align_arrival_times, replan_trip
 from waybell.trips.matching.starting import (
-    WAITING_RADIUS_METERS,
     RunClaim,
     Start,
     VehicleContext,
+    create_completed_claim,
     create_trip,
     find_start,
 )
@@ -186,7 +188,7 @@ class Matcher:
         own_ids = {item.trip.id for item in self.ended_trips} | ({self.state.trip.id} if self.state.trip else set())
         claims = [claim for claim in self.context.find_claims(run_key) if claim.trip_id not in own_ids]
         return claims + [
-            RunClaim(item.trip.id, has_departed=True, is_completed=True)
+            create_completed_claim(item.trip)
             for item in self.ended_trips
             if item.is_completed and item.plan and item.plan.run_key == run_key
         ]
@@ -194,6 +196,11 @@ class Matcher:
     def _change_course(self, trip: TrackedTrip, plan: TripPlan, start: Start) -> None:
         """Handle a vehicle that has left its trip's route, and is at another place that one of its routes explains."""
         path, fix = start.path, start.path.fixes[-1]
+        if path.is_from_first_stop and start.plan.run_key == plan.run_key and is_false_start(trip, plan):
+            trip.has_departed = False
+            self._end_trip(trip, is_completed=False, ended_at=fix.timestamp)
+            self._start_trip(start)
+            return
         is_complete = is_nearly_complete(trip, plan.line)
         is_short = path.is_waiting or path.end_meters - path.start_meters < MIN_ROUTE_CHANGE_METERS
         if trip.is_awaiting_vehicle or (is_short and not is_complete):

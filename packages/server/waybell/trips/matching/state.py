@@ -36,7 +36,7 @@ class TrackedTrip:
     checkpoint_meters: float = 0
     # One entry for each stop that is behind the vehicle: the arrival time, or None if it was skipped.
     arrival_times: list[int | None] = field(default_factory=list)
-    # The stop index and the time for each of the pending stops that the vehicle has come near without a match to the route.
+    # The index and the time of each pending stop that the vehicle has come near without a match to the route.
     unconfirmed_arrivals: list[tuple[int, int]] = field(default_factory=list)
     # True from a transfer until the new vehicle reaches the route.
     is_awaiting_vehicle: bool = False
