@@ -20,6 +20,7 @@ interface IconButtonProps {
   variant?: 'plain' | 'muted' | 'floating' | 'filled';
   color?: ColorName;
   iconSize?: number;
+  isIconSolid?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -31,6 +32,7 @@ export function IconButton({
   variant = 'plain',
   color = variant === 'filled' ? 'onAccent' : 'textPrimary',
   iconSize = 20,
+  isIconSolid,
   isDisabled = false,
   style,
 }: IconButtonProps) {
@@ -49,7 +51,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon icon={icon} size={iconSize} color={color} />
+      <Icon icon={icon} size={iconSize} color={color} isSolid={isIconSolid} />
     </Pressable>
   );
 }

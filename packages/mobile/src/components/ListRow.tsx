@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -36,6 +37,7 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isCrowded = useIsNarrowWindow() && Boolean(trailing);
   const content = (
     <View style={[styles.content, hasSeparator && styles.separator]}>
       {leading}
@@ -51,7 +53,7 @@ export function ListRow({
         {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
       {!isStacked && trailing}
-      {hasChevron && <Icon icon={ChevronRight} size={18} color="outline" />}
+      {hasChevron && !isCrowded && <Icon icon={ChevronRight} size={18} color="outline" />}
     </View>
   );
 

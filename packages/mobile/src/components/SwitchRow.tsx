@@ -18,7 +18,7 @@ export function SwitchRow({ title, subtitle, value, onValueChange }: SwitchRowPr
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onValueChange}
           hitSlop={12}

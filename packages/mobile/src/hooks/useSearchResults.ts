@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { createSearchMatcher, normalizeSearchText } from '../helpers/search';
-import { compareNames } from '../helpers/sorting';
+import { compareSortKeys, getSortKey } from '../helpers/sorting';
 
 /**
  * Returns the items that match searchText, ordered by their text. Sorting and normalizing run once
@@ -16,7 +16,8 @@ export function useSearchResults<Item>(
     () =>
       (items ?? [])
         .map(item => ({ item, text: normalizeSearchText(getText(item)) }))
-        .sort((first, second) => compareNames(first.text, second.text)),
+        .map(entry => ({ ...entry, sortKey: getSortKey(entry.text) }))
+        .sort((first, second) => compareSortKeys(first.sortKey, second.sortKey)),
     [items, getText],
   );
   return useMemo(() => {

@@ -25,6 +25,22 @@ export interface LiveProgress {
 
 type StopOutcome = Pick<StopLineItem, 'progress' | 'time' | 'status'>;
 
+const PASSED: StopOutcome = {
+  progress: 'visited',
+  time: null,
+  status: { label: 'Passed', tone: 'neutral' },
+};
+const SKIPPED: StopOutcome = {
+  progress: 'skipped',
+  time: null,
+  status: { label: 'Skipped', tone: 'caution' },
+};
+const NOT_REACHED: StopOutcome = {
+  progress: 'pending',
+  time: null,
+  status: { label: 'Not reached', tone: 'neutral' },
+};
+
 const formatStopNumber = (index: number, stopCount: number): string =>
   `Stop ${index + 1} of ${stopCount}`;
 
@@ -34,7 +50,7 @@ function describePendingStop(
   formatters: Formatters,
 ): StopOutcome {
   if (event.stopIndex < (live.nextStopIndex ?? 0)) {
-    return { progress: 'visited', time: null, status: { label: 'Passed', tone: 'neutral' } };
+    return PASSED;
   }
   const progress = event.stopIndex === live.nextStopIndex ? 'next' : 'pending';
   // No later stop may precede the next stop, whose estimate is the more recent.
@@ -53,24 +69,18 @@ function describePendingStop(
   };
 }
 
-function describeStopEvent(
-  event: StopEvent,
-  live: LiveProgress | null,
+function describeVisitedStop(
+  { plannedAt, actualAt }: StopEvent,
   formatters: Formatters,
 ): StopOutcome {
-  if (event.state === 'skipped') {
-    return { progress: 'skipped', time: null, status: { label: 'Skipped', tone: 'caution' } };
+  if (actualAt === null) {
+    return PASSED;
   }
-  if (event.actualAt !== null) {
-    return {
-      progress: 'visited',
-      time: formatters.formatTime(event.actualAt),
-      status: event.plannedAt === null ? null : getStopPunctuality(event.plannedAt, event.actualAt),
-    };
-  }
-  return live
-    ? describePendingStop(event, live, formatters)
-    : { progress: 'pending', time: null, status: { label: 'Not reached', tone: 'neutral' } };
+  return {
+    progress: 'visited',
+    time: formatters.formatTime(actualAt),
+    status: plannedAt === null ? null : getStopPunctuality(plannedAt, actualAt),
+  };
 }
 
 /** Pass null as live for a trip that has ended. */
@@ -79,6 +89,18 @@ export function buildTripStopItems(
   live: LiveProgress | null,
   formatters: Formatters,
 ): StopLineItem[] {
+  const lastVisitedIndex = stopEvents.map(event => event.state).lastIndexOf('visited');
+
+  const describeStop = (event: StopEvent, index: number): StopOutcome => {
+    if (event.state === 'visited') {
+      return describeVisitedStop(event, formatters);
+    }
+    if (live) {
+      return event.state === 'skipped' ? SKIPPED : describePendingStop(event, live, formatters);
+    }
+    return index < lastVisitedIndex ? SKIPPED : NOT_REACHED;
+  };
+
   return stopEvents.map((event, index) => ({
     stopId: event.stopId,
     stopIndex: event.stopIndex,
@@ -87,7 +109,7 @@ export function buildTripStopItems(
       event.plannedAt === null
         ? formatStopNumber(index, stopEvents.length)
         : `Planned ${formatters.formatTime(event.plannedAt)}`,
-    ...describeStopEvent(event, live, formatters),
+    ...describeStop(event, index),
   }));
 }
 

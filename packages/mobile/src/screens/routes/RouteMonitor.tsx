@@ -12,15 +12,19 @@ import { StatTile } from '../../components/StatTile';
 import { StopLine } from '../../components/stopLine/StopLine';
 import { buildPlannedStopItems } from '../../components/stopLine/stopLineItems';
 import { VEHICLE_ICONS } from '../../components/vehicleIcons';
+import { formatTime } from '../../helpers/time';
 import { NO_MEASUREMENT } from '../../helpers/units';
 import { VEHICLE_NOUNS } from '../../helpers/wording';
+import { useExpandableRows } from '../../hooks/useExpandableRows';
+import { useOrganization } from '../../hooks/useOrganization';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useStopsById } from '../../hooks/useStopsById';
+import { getServerTime } from '../../services/serverClock';
 import { useSchedules } from '../../services/trips';
 import type { Route } from '../../services/types';
 import { RouteMap } from './RouteMap';
 import { RunRow } from './RunRow';
-import { groupSchedulesByRun } from './timetable';
+import { groupSchedulesByRun, rotateRunsToTime } from './timetable';
 import { useVehicleTable } from './useVehicleTable';
 import { VehicleTableHeader } from './VehicleTableHeader';
 import { VehicleTableRow } from './VehicleTableRow';
@@ -37,7 +41,14 @@ export function RouteMonitor({ route }: RouteMonitorProps) {
     route.id,
   );
   const schedulesQuery = useSchedules(route.id);
-  const runs = useMemo(() => groupSchedulesByRun(schedulesQuery.data ?? []), [schedulesQuery.data]);
+  const { utcOffsetMinutes } = useOrganization();
+  const runs = useMemo(() => {
+    const clockTime = formatTime(getServerTime(), { uses24HourClock: true, utcOffsetMinutes });
+    return rotateRunsToTime(groupSchedulesByRun(schedulesQuery.data ?? []), clockTime);
+  }, [schedulesQuery.data, utcOffsetMinutes]);
+  const runRows = useExpandableRows(runs, run => (
+    <RunRow key={run.runId} routeId={route.id} run={run} />
+  ));
   const stopItems = useMemo(
     () =>
       buildPlannedStopItems(
@@ -98,9 +109,7 @@ export function RouteMonitor({ route }: RouteMonitorProps) {
             )
           }
         </QueryBoundary>
-        {runs.map(run => (
-          <RunRow key={run.runId} routeId={route.id} run={run} />
-        ))}
+        {runRows}
 
         {stopItems.length > 0 && <SectionHeader title="Stops" />}
         <StopLine items={stopItems} />

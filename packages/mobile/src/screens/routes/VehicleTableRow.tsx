@@ -6,6 +6,7 @@ import { formatCountdown } from '../../helpers/eta';
 import { NO_MEASUREMENT } from '../../helpers/units';
 import { formatLastSeen } from '../../helpers/wording';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing, toneColors } from '../../theme';
 import { MAX_TABLE_FONT_SCALE, useTableStyles } from './tableStyles';
 import type { TableRow } from './vehicleTable';
@@ -26,6 +27,10 @@ export function VehicleTableRow({ row }: VehicleTableRowProps) {
   const tableStyles = useTableStyles();
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const cellProps = {
+    ...NUMERIC_CELL_PROPS,
+    variant: useIsNarrowWindow() ? 'footnote' : 'body',
+  } as const;
   const distance =
     row.distanceMeters === null ? null : formatters.formatDistance(row.distanceMeters);
   const eta = row.etaSeconds === null ? null : formatCountdown(row.etaSeconds);
@@ -62,21 +67,18 @@ export function VehicleTableRow({ row }: VehicleTableRowProps) {
           </AppText>
         </View>
         {row.isOffline ? (
-          <AppText {...NUMERIC_CELL_PROPS} color="textSecondary" style={styles.lastSeen}>
+          <AppText {...cellProps} color="textSecondary" style={styles.lastSeen}>
             {lastSeen}
           </AppText>
         ) : (
           <>
-            <AppText {...NUMERIC_CELL_PROPS} style={tableStyles.distanceMeters}>
+            <AppText {...cellProps} style={tableStyles.distanceMeters}>
               {distance ?? NO_MEASUREMENT.value}
             </AppText>
-            <AppText
-              {...NUMERIC_CELL_PROPS}
-              style={[tableStyles.etaSeconds, eta !== null && styles.eta]}
-            >
+            <AppText {...cellProps} style={[tableStyles.etaSeconds, eta !== null && styles.eta]}>
               {eta ?? NO_MEASUREMENT.value}
             </AppText>
-            <AppText {...NUMERIC_CELL_PROPS} style={tableStyles.speedKmh}>
+            <AppText {...cellProps} style={tableStyles.speedKmh}>
               {speed}
             </AppText>
           </>

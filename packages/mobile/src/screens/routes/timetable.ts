@@ -30,3 +30,12 @@ export function groupSchedulesByRun(schedules: readonly Schedule[]): TimetableRu
   });
   return runs.sort((first, second) => first.startTime.localeCompare(second.startTime));
 }
+
+/** Moves the runs that ended before clockTime (HH:mm) to the end, so the list starts at the present. */
+export function rotateRunsToTime(runs: readonly TimetableRun[], clockTime: string): TimetableRun[] {
+  const firstIndex = Math.max(
+    0,
+    runs.findIndex(run => run.endTime >= clockTime || run.startTime >= clockTime),
+  );
+  return [...runs.slice(firstIndex), ...runs.slice(0, firstIndex)];
+}

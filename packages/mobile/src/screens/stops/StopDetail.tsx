@@ -1,6 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
-import { Button } from '../../components/Button';
 import { Inset } from '../../components/Inset';
 import { LiveVehicleMarker } from '../../components/LiveVehicleMarker';
 import { PinMarker } from '../../components/map/PinMarker';
@@ -14,6 +13,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { VehicleRow } from '../../components/VehicleRow';
 import { servesRoute } from '../../helpers/routeVehicles';
 import { VEHICLE_NOUNS } from '../../helpers/wording';
+import { useExpandableRows } from '../../hooks/useExpandableRows';
 import { useMode } from '../../hooks/useMode';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -26,7 +26,6 @@ import { groupArrivals } from './arrivals';
 import { useStopRoutes } from './useStopRoutes';
 import { VisitRow } from './VisitRow';
 
-const COLLAPSED_VISIT_COUNT = 3;
 const REGROUP_INTERVAL_MS = 30_000;
 
 interface StopDetailProps {
@@ -43,7 +42,6 @@ export function StopDetail({ stop }: StopDetailProps) {
   const routes = useStopRoutes(stop);
   const serverTimeMs = useServerTime(REGROUP_INTERVAL_MS);
   const arrivalsQuery = useStopArrivals(stop.id);
-  const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
   const { arriving, later, earlier } = groupArrivals(
     arrivalsQuery.data ?? [],
     routes.map(route => route.id),
@@ -61,26 +59,11 @@ export function StopDetail({ stop }: StopDetailProps) {
     id => !arriving.some(arrival => arrival.vehicleId === id),
   );
 
-  const renderVisits = (title: string, visits: StopArrival[]) => {
-    const visibleVisits = expandedTitles.includes(title)
-      ? visits
-      : visits.slice(0, COLLAPSED_VISIT_COUNT);
-    return [
-      visits.length > 0 && <SectionHeader key="header" title={title} />,
-      ...visibleVisits.map(visit => (
-        <VisitRow key={getArrivalKey(visit)} visit={visit} serverTimeMs={serverTimeMs} />
-      )),
-      visibleVisits.length < visits.length && (
-        <Button
-          key="expand"
-          variant="plain"
-          isCompact
-          label={`Show ${visits.length - visibleVisits.length} more`}
-          onPress={() => setExpandedTitles([...expandedTitles, title])}
-        />
-      ),
-    ];
-  };
+  const renderVisit = (visit: StopArrival) => (
+    <VisitRow key={getArrivalKey(visit)} visit={visit} serverTimeMs={serverTimeMs} />
+  );
+  const laterRows = useExpandableRows(later, renderVisit);
+  const earlierRows = useExpandableRows(earlier, renderVisit);
 
   const header = (
     <Inset>
@@ -125,8 +108,10 @@ export function StopDetail({ stop }: StopDetailProps) {
       {routes.map(route => (
         <RouteRow key={route.id} route={route} />
       ))}
-      {renderVisits('Later today', later)}
-      {renderVisits('Earlier today', earlier)}
+      {later.length > 0 && <SectionHeader title="Later today" />}
+      {laterRows}
+      {earlier.length > 0 && <SectionHeader title="Earlier today" />}
+      {earlierRows}
       {otherVehicleIds.length > 0 && (
         <SectionHeader
           title={`${arriving.length > 0 ? 'Other ' : ''}${nouns.plural} serving this stop`}

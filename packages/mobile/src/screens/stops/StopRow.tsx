@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RouteBadge } from '../../components/RouteBadge';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Stop } from '../../services/types';
 import { spacing } from '../../theme';
 import { STOP_KIND_STYLES } from './stopKinds';
 import { useStopRoutes } from './useStopRoutes';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface StopRowProps {
   stop: Stop;
@@ -21,7 +20,7 @@ export const StopRow = memo(function StopRow({ stop }: StopRowProps) {
   const navigation = useNavigation();
   const routes = useStopRoutes(stop);
   const { label, icon, tone } = STOP_KIND_STYLES[stop.kind];
-  const maxBadgeCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 2 : 3;
+  const maxBadgeCount = useIsNarrowWindow() ? 2 : 3;
   // The "+N" text takes the space of one badge.
   const visibleRoutes = routes.length > maxBadgeCount ? routes.slice(0, maxBadgeCount - 1) : routes;
 

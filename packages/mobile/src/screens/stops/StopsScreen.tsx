@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
@@ -32,14 +32,9 @@ export function StopsScreen() {
   const refresh = useRefresh();
   const [searchText, setSearchText] = useState('');
   const [selectedRouteId, setSelectedRouteId] = useState<string | null>(null);
-  const [selectedKind, setSelectedKind] = useState<StopKind | null>(null);
+  const [kind, setKind] = useState<StopKind | null>(null);
 
-  // A selection that the current mode lacks, or that was deleted, stops filtering.
-  const kinds = useMemo(
-    () => STOP_KINDS.filter(kind => allStops?.some(stop => stop.kind === kind)),
-    [allStops],
-  );
-  const kind = kinds.find(candidate => candidate === selectedKind) ?? null;
+  // A route of the other mode, or a deleted one, stops filtering.
   const routeId = routes.find(({ id }) => id === selectedRouteId)?.id ?? null;
 
   const deferredSearchText = useDeferredValue(searchText);
@@ -53,7 +48,7 @@ export function StopsScreen() {
   const clearFilters = () => {
     setSearchText('');
     setSelectedRouteId(null);
-    setSelectedKind(null);
+    setKind(null);
   };
 
   return (
@@ -70,13 +65,13 @@ export function StopsScreen() {
           </View>
           <ChipRow>
             <RouteFilterChip routeId={routeId} onChange={setSelectedRouteId} />
-            {kinds.map(option => (
+            {STOP_KINDS.map(option => (
               <Chip
                 key={option}
                 role="checkbox"
                 label={STOP_KIND_STYLES[option].pluralLabel}
                 isSelected={option === kind}
-                onPress={() => setSelectedKind(option === kind ? null : option)}
+                onPress={() => setKind(option === kind ? null : option)}
               />
             ))}
           </ChipRow>

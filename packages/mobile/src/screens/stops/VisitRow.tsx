@@ -40,7 +40,7 @@ export function VisitRow({ visit, serverTimeMs }: VisitRowProps) {
     <ListRow
       title={visit.runName || 'Unscheduled trip'}
       subtitle={joinDetails(route?.name, vehicle?.label)}
-      leading={route && <RouteBadge route={route} isLarge />}
+      leading={route && <RouteBadge route={route} isLarge isMuted />}
       trailing={
         <TimeStatus
           time={timestamp && formatTime(timestamp)}

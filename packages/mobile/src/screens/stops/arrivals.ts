@@ -93,29 +93,27 @@ export function describeApproach({
       detail: formatLastSeen(vehicle.lastUpdate, formatters),
     };
   }
-  const trip = activeTrip?.id === arrival.tripId ? activeTrip : undefined;
-  const nextStopIndex = trip?.nextStopIndex ?? null;
-  const stopsBeforeCount = nextStopIndex === null ? null : arrival.stopIndex - nextStopIndex;
-  if (stopsBeforeCount !== null && stopsBeforeCount < 0) {
+  // A cached arrival can outlive its trip.
+  if (activeTrip?.id !== arrival.tripId || activeTrip.nextStopIndex === null) {
+    return { countdown: null, status: null, detail: null };
+  }
+  const stopsAwayCount = arrival.stopIndex - activeTrip.nextStopIndex + 1;
+  if (stopsAwayCount <= 0) {
     return { countdown: null, status: { label: 'Just passed', tone: 'neutral' }, detail: null };
   }
 
-  const nextStopEstimate =
-    stopsBeforeCount === 0
-      ? estimateNextStop({ vehicle, trip, nextStop: stop, serverTimeMs })
-      : null;
-  const arrivalMs =
-    nextStopEstimate?.arrival?.timeMs ??
-    (arrival.estimatedAt === null ? null : Date.parse(arrival.estimatedAt));
-  const delaySeconds = trip?.delaySeconds ?? arrival.delaySeconds;
-  const stopsAwayText =
-    stopsBeforeCount === 0
-      ? 'Next stop'
-      : stopsBeforeCount && `${formatCount(stopsBeforeCount + 1, 'stop')} away`;
+  const isNextStop = stopsAwayCount === 1;
+  const serverArrivalMs =
+    arrival.estimatedAt === null ? undefined : Date.parse(arrival.estimatedAt);
+  const arrivalMs = isNextStop
+    ? estimateNextStop({ vehicle, trip: activeTrip, nextStop: stop, serverTimeMs })?.arrival?.timeMs
+    : serverArrivalMs;
   return {
     countdown:
-      arrivalMs === null ? null : formatCountdown(getRemainingSeconds(arrivalMs, serverTimeMs)),
-    status: delaySeconds === null ? null : getPunctuality(delaySeconds),
-    detail: stopsAwayText || null,
+      arrivalMs === undefined
+        ? null
+        : formatCountdown(getRemainingSeconds(arrivalMs, serverTimeMs)),
+    status: activeTrip.delaySeconds === null ? null : getPunctuality(activeTrip.delaySeconds),
+    detail: isNextStop ? 'Next stop' : `${formatCount(stopsAwayCount, 'stop')} away`,
   };
 }

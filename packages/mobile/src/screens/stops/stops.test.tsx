@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRoute, buildStop } from '../../testing/builders';
+import { sortByScreenPosition } from '../../testing/listRows';
 import { flushRequests, openTab, pressButton } from '../../testing/renderApp';
 import {
   buildMapleLoop,
@@ -28,12 +29,10 @@ async function searchStops(searchText: string) {
   await flushRequests();
 }
 
-// Recycled rows keep their position in the tree, so tree order is not screen order.
 const getStopNames = (): string[] =>
-  screen
-    .queryAllByLabelText(/, (Pickup|School)/)
-    .map(row => row.props.accessibilityLabel.split(',')[0])
-    .sort();
+  sortByScreenPosition(screen.queryAllByLabelText(/, (Pickup|School)/)).map(
+    row => row.props.accessibilityLabel.split(',')[0],
+  );
 
 test("lists the mode's stops and the stops that no route serves", async () => {
   await openStops();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DetailSkeleton } from '../../components/DetailSkeleton';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -11,6 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMode } from '../../hooks/useMode';
 import type { RootScreenProps } from '../../navigation/types';
 import { useTrip } from '../../services/trips';
+import { spacing } from '../../theme';
 import { AttendanceList } from './attendance/AttendanceList';
 import { TripReplay } from './past/TripReplay';
 import { getTripName } from './runs';
@@ -45,7 +47,9 @@ export function PastTripScreen({ route: { params } }: RootScreenProps<'PastTrip'
             {tab === 'replay' ? (
               <TripReplay key={trip.id} trip={trip} />
             ) : (
-              <AttendanceList trip={trip} />
+              <View style={styles.attendance}>
+                <AttendanceList trip={trip} />
+              </View>
             )}
           </>
         )}
@@ -53,3 +57,7 @@ export function PastTripScreen({ route: { params } }: RootScreenProps<'PastTrip'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  attendance: { flex: 1, paddingTop: spacing.sm },
+});

@@ -1,9 +1,18 @@
-import { useCallPhone } from '../../hooks/useCallPhone';
+import { Linking } from 'react-native';
+
+import { useToast } from '../../components/Toast';
 import type { Vehicle } from '../../services/types';
 
-/** Returns a function that calls the driver, or null if the vehicle has no driver phone number. */
+/** Returns a function that opens the dialer, or null if the vehicle has no driver phone number. */
 export function useCallDriver(vehicle: Vehicle | undefined): (() => void) | null {
-  const callPhone = useCallPhone();
+  const showToast = useToast();
   const phoneNumber = vehicle?.driverPhone;
-  return phoneNumber ? () => callPhone(phoneNumber) : null;
+  if (!phoneNumber) {
+    return null;
+  }
+  return () => {
+    Linking.openURL(`tel:${phoneNumber}`).catch(() =>
+      showToast({ message: `This device can’t make calls. The number is ${phoneNumber}.` }),
+    );
+  };
 }

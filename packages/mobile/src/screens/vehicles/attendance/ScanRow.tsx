@@ -22,7 +22,7 @@ export function ScanRow({ scan, isExitMissing }: ScanRowProps) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.student}>
-        <AppText isTabular>{scan.studentRef}</AppText>
+        <AppText>{scan.studentRef}</AppText>
         {isExitMissing && scan.event === 'boarded' && (
           <AppText variant="footnote" color="caution">
             No exit scan

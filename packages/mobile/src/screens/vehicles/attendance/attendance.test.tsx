@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, navigateTo, pressButton } from '../../../testing/renderApp';
 import {
@@ -56,7 +56,7 @@ test('shows a scan when the server announces it', async () => {
   const { server } = await openAttendance();
 
   server.handle('GET /attendance', () => [...SCANS, buildScan('S-3', 'boarded', 1)]);
-  server.sendChanges({ refetch: ['attendance'] });
+  act(() => server.sendChanges({ refetch: ['attendance'] }));
   await advanceTime(3000);
 
   expect(screen.getByText('S-3')).toBeOnTheScreen();

@@ -33,7 +33,7 @@ export function CurrentTripTab({ vehicle }: CurrentTripTabProps) {
   const formatters = useFormatters();
   const progress = useVehicleProgress(vehicle);
   const { trip } = progress;
-  const nextRun = findNextRun(useVehicleRuns(vehicle.id).data ?? []);
+  const nextRun = findNextRun(useVehicleRuns(vehicle.id).data ?? [], progress.serverTimeMs);
   const route = useRoute(trip ? trip.routeId : (nextRun?.routeId ?? vehicle.routeId));
   const callDriver = useCallDriver(vehicle);
   const position = getPoint(vehicle);

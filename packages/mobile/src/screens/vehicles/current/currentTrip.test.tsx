@@ -51,7 +51,7 @@ test('estimates 30 min for a stopped bus 5 km away when the server has no ETA', 
 test('shows lateness as soon as the socket reports it', async () => {
   const { server } = await openCurrentTrip();
 
-  server.sendChanges({ trips: [buildActiveTrip({ version: 2, delaySeconds: 540 })] });
+  act(() => server.sendChanges({ trips: [buildActiveTrip({ version: 2, delaySeconds: 540 })] }));
   await advanceTime(500);
 
   expect(screen.getByLabelText(/^Next stop · Elm Park, .*9 min late/)).toBeOnTheScreen();
@@ -126,7 +126,7 @@ test('says so when the bus is deleted while its screen is open', async () => {
   const { server } = await openCurrentTrip();
 
   server.data.vehicles = [];
-  server.sendChanges({ refetch: ['vehicles'] });
+  act(() => server.sendChanges({ refetch: ['vehicles'] }));
   await advanceTime(2000);
 
   expect(screen.getByText('This bus is no longer available')).toBeOnTheScreen();
@@ -136,7 +136,7 @@ test('refetches later stops once in 10 seconds, however many positions arrive', 
   const { server } = await openCurrentTrip();
 
   for (let second = 1; second <= 15; second += 1) {
-    server.sendChanges({ vehicles: [buildRouteBus({ version: second + 1 })] });
+    act(() => server.sendChanges({ vehicles: [buildRouteBus({ version: second + 1 })] }));
     await advanceTime(1000);
   }
 
@@ -163,7 +163,7 @@ describe('the map', () => {
     const { server } = await openCurrentTrip();
     await layOutMap('Map following Bus 14');
     return async function moveBus(lat: number) {
-      server.sendChanges({ vehicles: [buildRouteBus({ version: 2, lat })] });
+      act(() => server.sendChanges({ vehicles: [buildRouteBus({ version: 2, lat })] }));
       await advanceTime(500);
     };
   }

@@ -12,7 +12,7 @@ import { joinDetails } from '../../../helpers/wording';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRoute } from '../../../hooks/useRoute';
 import type { TripSummary } from '../../../services/types';
-import { getTripName } from '../runs';
+import { ENDED_EARLY_STATUS, getTripName } from '../runs';
 
 interface PastTripRowProps {
   trip: TripSummary;
@@ -20,7 +20,7 @@ interface PastTripRowProps {
 
 function getTripStatus(trip: TripSummary): Status | null {
   if (trip.state === 'cancelled') {
-    return { label: 'Ended early', tone: 'caution' };
+    return ENDED_EARLY_STATUS;
   }
   return trip.delaySeconds === null ? null : getPunctuality(trip.delaySeconds);
 }
@@ -37,7 +37,7 @@ export const PastTripRow = memo(function PastTripRow({ trip }: PastTripRowProps)
         formatTimeRange(trip.startedAt, trip.endedAt ?? trip.startedAt),
         formatDistance(trip.distanceMeters),
       )}
-      leading={route ? <RouteBadge route={route} isLarge /> : <IconTile icon={RouteIcon} />}
+      leading={route ? <RouteBadge route={route} isLarge isMuted /> : <IconTile icon={RouteIcon} />}
       trailing={status && <Badge label={status.label} tone={status.tone} />}
       onPress={() => navigation.navigate('PastTrip', { tripId: trip.id })}
     />

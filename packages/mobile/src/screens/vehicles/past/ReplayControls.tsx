@@ -24,14 +24,16 @@ export function ReplayControls({ replay, startMs, endMs, currentMs }: ReplayCont
       <IconButton
         icon={replay.isPlaying ? Pause : Play}
         variant="filled"
+        iconSize={18}
+        isIconSolid
         label={replay.isPlaying ? 'Pause replay' : 'Play replay'}
         onPress={replay.togglePlayback}
       />
       <View style={styles.scrubber}>
         <Slider
-          aria-label="Replay time"
+          accessibilityLabel="Replay time"
+          accessibilityValue={{ text: formatTime(currentMs) }}
           aria-valuenow={Math.round(replay.fraction * 100)}
-          aria-valuetext={formatTime(currentMs)}
           value={replay.fraction}
           tapToSeek
           minimumTrackTintColor={colors.accent}

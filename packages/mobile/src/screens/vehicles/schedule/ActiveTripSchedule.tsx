@@ -3,7 +3,7 @@ import { Notice } from '../../../components/Notice';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { getPunctuality } from '../../../helpers/punctuality';
 import { VEHICLE_STATUS_STYLES } from '../../../helpers/vehicleStatus';
-import { formatLastSeen, joinDetails } from '../../../helpers/wording';
+import { formatCount, formatLastSeen, joinDetails } from '../../../helpers/wording';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useVehicleProgress } from '../../../hooks/useVehicleProgress';
 import { useTrip } from '../../../services/trips';
@@ -33,7 +33,7 @@ export function ActiveTripSchedule({ vehicle, trip }: ActiveTripScheduleProps) {
             plannedStartAt && plannedEndAt
               ? formatters.formatTimeRange(plannedStartAt, plannedEndAt)
               : `Started ${formatters.formatTime(trip.startedAt)}`,
-            `${trip.nextStopIndex ?? trip.stopCount} of ${trip.stopCount} stops done`,
+            `${trip.nextStopIndex ?? trip.stopCount}\u00A0of\u00A0${formatCount(trip.stopCount, 'stop')} done`,
           )}
           status={
             isOffline || trip.delaySeconds === null

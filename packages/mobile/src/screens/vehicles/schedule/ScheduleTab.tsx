@@ -5,20 +5,21 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Inset } from '../../../components/Inset';
 import { PullToRefresh } from '../../../components/PullToRefresh';
 import { QueryBoundary } from '../../../components/QueryBoundary';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { joinDetails, VEHICLE_NOUNS } from '../../../helpers/wording';
 import { useActiveTrip } from '../../../hooks/useActiveTrip';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRefresh } from '../../../hooks/useRefresh';
-import { getServerTime } from '../../../services/serverClock';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { useVehicleRuns } from '../../../services/trips';
 import type { Vehicle, VehicleRun } from '../../../services/types';
 import { spacing } from '../../../theme';
-import { findNextRun } from '../runs';
+import { findNextRun, splitTodaysRuns } from '../runs';
 import { RunStopLine } from '../RunStopLine';
 import { ActiveTripSchedule } from './ActiveTripSchedule';
-import { VehicleRunRow } from './VehicleRunRow';
+import { OtherRuns } from './OtherRuns';
+
+const REGROUP_INTERVAL_MS = 30_000;
 
 interface ScheduleTabProps {
   vehicle: Vehicle;
@@ -28,15 +29,18 @@ interface ScheduleTabProps {
 export function ScheduleTab({ vehicle }: ScheduleTabProps) {
   const formatters = useFormatters();
   const refresh = useRefresh();
+  const serverTimeMs = useServerTime(REGROUP_INTERVAL_MS);
   const runsQuery = useVehicleRuns(vehicle.id);
   const activeTrip = useActiveTrip(vehicle.id);
   const routeTrip = activeTrip && activeTrip.stopCount > 0 ? activeTrip : undefined;
 
   const renderRuns = (runs: VehicleRun[]) => {
-    const nextRun = routeTrip ? undefined : findNextRun(runs);
-    const otherRuns = runs.filter(run => run !== nextRun && run.runId !== routeTrip?.runId);
-    const todayKey = formatters.getDateKey(getServerTime());
-    const otherRunsToday = otherRuns.filter(run => run.serviceDate <= todayKey);
+    const nextRun = routeTrip ? undefined : findNextRun(runs, serverTimeMs);
+    const { later, earlier } = splitTodaysRuns(
+      runs.filter(run => run !== nextRun && run.tripId !== routeTrip?.id),
+      formatters.getDateKey(serverTimeMs),
+      serverTimeMs,
+    );
     if (!routeTrip && runs.length === 0) {
       return (
         <EmptyState
@@ -63,10 +67,8 @@ export function ScheduleTab({ vehicle }: ScheduleTabProps) {
             <RunStopLine run={nextRun} />
           </>
         )}
-        {otherRunsToday.length > 0 && <SectionHeader title="Other runs today" />}
-        {otherRunsToday.map(run => (
-          <VehicleRunRow key={`${run.runId}:${run.serviceDate}`} run={run} />
-        ))}
+        <OtherRuns title="Later today" runs={later} />
+        <OtherRuns title="Earlier today" runs={earlier} />
       </>
     );
   };

@@ -8,7 +8,7 @@ import { RouteBadge } from '../../../components/RouteBadge';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRoute } from '../../../hooks/useRoute';
 import type { VehicleRun } from '../../../services/types';
-import { RUN_STATUSES } from '../runs';
+import { getRunStatus } from '../runs';
 
 interface VehicleRunRowProps {
   run: VehicleRun;
@@ -32,8 +32,8 @@ export function VehicleRunRow({ run }: VehicleRunRowProps) {
     <ListRow
       title={run.runName}
       subtitle={formatTimeRange(run.plannedStartAt, run.plannedEndAt)}
-      leading={route ? <RouteBadge route={route} isLarge /> : <IconTile icon={Clock} />}
-      trailing={<Badge {...RUN_STATUSES[run.state]} />}
+      leading={route ? <RouteBadge route={route} isLarge isMuted /> : <IconTile icon={Clock} />}
+      trailing={<Badge {...getRunStatus(run)} />}
       onPress={openRun}
     />
   );
