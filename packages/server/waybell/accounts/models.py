@@ -102,6 +102,10 @@ class User(UuidModel, AbstractBaseUser):
     class Meta:
         constraints = [models.CheckConstraint(condition=models.Q(email=Lower("email")), name="user_email_is_lowercase")]
 
+    def get_full_name(self) -> str:
+        """Django's admin templates call this."""
+        return self.name
+
 
 class Membership(OrganizationScopedModel):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="memberships")
