@@ -66,7 +66,7 @@ test('refuses a 100-day range with a 90-day notice', async ({ page }) => {
   }
   await firstDay.click();
 
-  await expect(page.getByText('Choose 90 days or fewer. This range is 100 days.')).toBeVisible();
+  await expect(page.getByText('100 days is over the 90-day limit.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Apply' })).toBeDisabled();
 });
 

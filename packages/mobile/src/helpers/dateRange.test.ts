@@ -17,7 +17,7 @@ test('allows 90 days', () => {
 });
 
 test('refuses 91 days', () => {
-  expect(getRangeError(resolveRange(91, TODAY))).toContain('90 days');
+  expect(getRangeError(resolveRange(91, TODAY))).toContain('90-day limit');
 });
 
 test('refuses an end before the start', () => {

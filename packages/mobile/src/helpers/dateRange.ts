@@ -39,15 +39,15 @@ export function getRangeError(range: DateRange): string | null {
     return 'The end date can’t be before the start date.';
   }
   if (dayCount > MAX_RANGE_DAYS) {
-    return `Choose ${MAX_RANGE_DAYS} days or fewer. This range is ${dayCount} days.`;
+    return `${dayCount} days is over the ${MAX_RANGE_DAYS}-day limit.`;
   }
   return null;
 }
 
-/** "Jan 4", with the year if it is not that of `today`. */
-export function formatDate(date: string, today: string): string {
+/** "Jan 4", with the year if it is not that of `referenceDate`. */
+export function formatDate(date: string, referenceDate: string): string {
   const day = moment.utc(date);
-  return day.format(day.isSame(moment.utc(today), 'year') ? 'MMM D' : 'MMM D, YYYY');
+  return day.format(day.isSame(moment.utc(referenceDate), 'year') ? 'MMM D' : 'MMM D, YYYY');
 }
 
 export function formatRangeSelection(selection: RangeSelection, today: string): string {
@@ -55,9 +55,10 @@ export function formatRangeSelection(selection: RangeSelection, today: string): 
     return selection === 1 ? 'Today' : `Last ${selection} days`;
   }
   const { from, to } = selection;
+  // The start leaves out a year that it shares with the end.
   return from === to
     ? formatDate(from, today)
-    : `${formatDate(from, today)} – ${formatDate(to, today)}`;
+    : `${formatDate(from, to)} – ${formatDate(to, today)}`;
 }
 
 /** The month of `date` as six weeks from Sunday. Cells outside the month are null. */

@@ -40,6 +40,8 @@ class Episode(NamedTuple):
     is_confirmed: bool = False
     # The first of the latest consecutive samples at or below the clear threshold.
     clear_timestamp: float | None = None
+    # Set by the caller while only old, buffered positions have shown the condition.
+    is_backfilled: bool = False
 
 
 class Detection(NamedTuple):

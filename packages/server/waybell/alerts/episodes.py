@@ -54,7 +54,9 @@ def build_condition_change(alert_type: str, episode: Episode, has_ended: bool) -
     ended_at = None
     if has_ended and episode.clear_timestamp is not None:
         ended_at = datetime.fromtimestamp(episode.clear_timestamp, UTC)
-    return ConditionChange(ended_at, details_by_type[alert_type])
+    return ConditionChange(
+        ended_at, details_by_type[alert_type], is_current=not has_ended and not episode.is_backfilled
+    )
 
 
 def expire_episodes(*, organization_id: UUID, now: datetime) -> None:

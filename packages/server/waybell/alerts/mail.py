@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from django.core.mail import EmailMessage
@@ -25,6 +26,8 @@ FIRST_RETRY_DELAY = timedelta(seconds=15)
 MAX_RETRY_DELAY = timedelta(minutes=5)
 # An address that still fails after this time is taken to be undeliverable.
 MAX_EMAIL_AGE = timedelta(days=3)
+# Keeps a burst of mail from occupying a worker that the periodic checks need.
+MAX_EMAILS_PER_RUN = 50
 KILOMETERS_PER_MILE = 1.609344
 
 
@@ -53,13 +56,14 @@ def enqueue_escalation_emails(*, organization_id: UUID, alerts: Sequence[Alert],
 
 
 def send_due_emails(*, now: datetime) -> None:
-    while send_next_email(now):
-        pass
+    for _ in range(MAX_EMAILS_PER_RUN):
+        if not send_next_email(now):
+            return
 
 
 @transaction.atomic
 def send_next_email(now: datetime) -> bool:
-    """Attempt one due message, urgent ones first. Return False if none is due.
+    """Attempt one due message, urgent ones first. Return False if none is due or the mail server failed.
 
     The row stays locked during the attempt, so that two workers never send the same message.
     """
@@ -73,10 +77,9 @@ def send_next_email(now: datetime) -> bool:
     if email is None:
         return False
     email.next_attempt_at = None
-    if is_email_required(email, now):
-        attempt_delivery(email, now)
+    error = attempt_delivery(email, now) if is_email_required(email, now) else None
     email.save()
-    return True
+    return error is None or isinstance(error, SMTPRecipientsRefused)
 
 
 def is_email_required(email: AlertEmail, now: datetime) -> bool:
@@ -90,7 +93,7 @@ def is_email_required(email: AlertEmail, now: datetime) -> bool:
     ).exists()
 
 
-def attempt_delivery(email: AlertEmail, now: datetime) -> None:
+def attempt_delivery(email: AlertEmail, now: datetime) -> Exception | None:
     email.attempt_count += 1
     try:
         build_message(email).send()
@@ -99,8 +102,9 @@ def attempt_delivery(email: AlertEmail, now: datetime) -> None:
         logger.warning("Sending alert e-mail %s failed with %s.", email.id, type(error).__name__)
         retry_delay = min(FIRST_RETRY_DELAY * email.attempt_count, MAX_RETRY_DELAY)
         email.next_attempt_at = now + retry_delay
-    else:
-        email.sent_at = now
+        return error
+    email.sent_at = now
+    return None
 
 
 def build_message(email: AlertEmail) -> EmailMessage:

@@ -34,7 +34,7 @@ PEAK_STEPS = {AlertType.OVERSPEED: 10, AlertType.OFF_ROUTE: 250, AlertType.RUNNI
 
 
 class Finding(NamedTuple):
-    """A confirmed episode that is new, has a higher peak or has ended."""
+    """A confirmed episode that is new, has changed or has ended."""
 
     movement: VehicleMovement
     type: AlertType
@@ -64,6 +64,8 @@ def detect_position_alerts(
                 continue
             trip_id = trip.trip_id if trip and alert_type != AlertType.OVERSPEED else None
             current, ended = advance_episode(previous, movement, values, rule, trip_id)
+            if current and current.is_confirmed:
+                current = mark_backfill(previous, current, is_stale(movement.state.last_update, now))
             if current != previous:
                 changed_episodes[vehicle_id, alert_type] = current
             findings.extend(get_findings(movement, alert_type, previous, current, ended))
@@ -133,6 +135,24 @@ def advance_episode(
     return current, ended_with_trip + ended
 
 
+def is_stale(observed_at: datetime | None, now: datetime) -> bool:
+    return observed_at is not None and now - observed_at > OFFLINE_THRESHOLD
+
+
+def has_alert(previous: Episode | None, episode: Episode) -> bool:
+    """Return whether episode was already confirmed as previous."""
+    return previous is not None and previous.is_confirmed and previous.start_timestamp == episode.start_timestamp
+
+
+def mark_backfill(previous: Episode | None, current: Episode, is_position_stale: bool) -> Episode:
+    """An episode from buffered positions stays backfilled until a recent position shows that it still holds."""
+    if not has_alert(previous, current):
+        return current._replace(is_backfilled=is_position_stale)
+    if not is_position_stale and current.clear_timestamp is None:
+        return current._replace(is_backfilled=False)
+    return current
+
+
 def get_findings(
     movement: VehicleMovement,
     alert_type: AlertType,
@@ -140,16 +160,14 @@ def get_findings(
     current: Episode | None,
     ended: list[Episode],
 ) -> Iterator[Finding]:
-    reported = previous if previous and previous.is_confirmed else None
     for episode in ended:
-        is_new = reported is None or episode.start_timestamp != reported.start_timestamp
-        yield Finding(movement, alert_type, episode, is_new, has_ended=True)
+        yield Finding(movement, alert_type, episode, is_new=not has_alert(previous, episode), has_ended=True)
     if current is None or not current.is_confirmed:
         return
     step = PEAK_STEPS[alert_type]
-    if reported is None or current.start_timestamp != reported.start_timestamp:
+    if previous is None or not has_alert(previous, current):
         yield Finding(movement, alert_type, current, is_new=True, has_ended=False)
-    elif current.peak_value // step > reported.peak_value // step:
+    elif current.peak_value // step > previous.peak_value // step or current.is_backfilled != previous.is_backfilled:
         yield Finding(movement, alert_type, current, is_new=False, has_ended=False)
 
 
@@ -175,8 +193,7 @@ def record_findings(
             settings[state.organization_id],
         )
         draft.ended_at = change.ended_at
-        observed_at = change.ended_at or state.last_update or now
-        draft.is_backfilled = now - observed_at > OFFLINE_THRESHOLD
+        draft.is_backfilled = is_stale(change.ended_at or state.last_update, now)
         new_drafts.append(draft)
     raise_alerts(drafts=new_drafts, now=now)
     update_alert_conditions(changes=changes)

@@ -33,6 +33,8 @@ class ConditionChange(NamedTuple):
     ended_at: datetime | None = None
     # Merged into the alert's details.
     details: AlertDetails | None = None
+    # A recent position shows the condition, so a backfilled alert now notifies.
+    is_current: bool = False
 
 
 def get_episode_id(alert: Alert) -> EpisodeId:
@@ -70,13 +72,16 @@ def update_alert_conditions(*, changes: Mapping[EpisodeId, ConditionChange]) -> 
             if change := changes.get(get_episode_id(alert)):
                 alert.ended_at = alert.ended_at or change.ended_at
                 alert.details |= change.details or {}
+                if alert.is_backfilled and change.is_current:
+                    alert.is_backfilled = False
+                    enqueue_alert_emails(alerts=[alert], now=alert.created_at)
                 alert.version += 1
                 alerts.append(alert)
         Alert.objects.bulk_create(
             alerts,
             update_conflicts=True,
             unique_fields=["id"],
-            update_fields=["ended_at", "details", "version"],
+            update_fields=["ended_at", "details", "is_backfilled", "version"],
         )
         publish_alerts(alerts)
 
@@ -118,7 +123,6 @@ def escalate_urgent_alerts(*, settings: AlertSettings, now: datetime) -> None:
         organization_id=settings.organization_id,
         type__in=URGENT_TYPES,
         status=AlertStatus.OPEN,
-        ended_at=None,
         escalated_at=None,
         created_at__lte=now - timedelta(minutes=settings.escalation_minutes),
     )

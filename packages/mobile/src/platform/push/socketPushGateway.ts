@@ -24,10 +24,11 @@ function subscribeToNewAlerts(feed: AlertFeed, handler: PushMessageHandler): () 
   function deliverAlerts(alerts: Alert[]): void {
     // Converted on each call, because the server's clock is unknown until the socket connects.
     const startTime = feed.getServerTime() - (Date.now() - subscribedAt) - TIMESTAMP_RESOLUTION_MS;
-    for (const alert of alerts) {
+    // A backfilled alert loses that flag if recent positions show that its condition still holds.
+    for (const alert of alerts.filter(({ isBackfilled }) => !isBackfilled)) {
       const isNew = !seenIds.has(alert.id) && Date.parse(alert.createdAt) >= startTime;
       seenIds.add(alert.id);
-      if (isSubscribed && isNew && alert.status === 'open' && !alert.isBackfilled) {
+      if (isSubscribed && isNew && alert.status === 'open') {
         handler(alert);
       }
     }

@@ -40,6 +40,7 @@ export function AlertBanner({ alerts, onPress, onDismiss }: AlertBannerProps) {
 
   useEffect(() => {
     if (!alert) {
+      dismissBanner();
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(`New alert: ${getAlertTitle(alert)}`);

@@ -5,6 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMe } from '../../hooks/useMe';
+import { getAlertDate } from '../../services/alerts/alertCache';
 import type { Alert } from '../../services/types';
 import { spacing } from '../../theme';
 import { AlertActions } from './AlertActions';
@@ -31,7 +32,6 @@ export function AlertDetail({ alert, onRefresh }: AlertDetailProps) {
   const today = useToday();
   const me = useMe();
   const pendingActions = usePendingActions(alert);
-  const status = pendingActions[pendingActions.length - 1]?.status ?? alert.status;
 
   return (
     <>
@@ -57,18 +57,25 @@ export function AlertDetail({ alert, onRefresh }: AlertDetailProps) {
           </View>
           <View style={styles.description}>
             <AppText style={styles.message}>{alert.message}</AppText>
-            <AppText color="textSecondary" isTabular>
-              {getAlertSummary(alert, formatters, today)}
-            </AppText>
+            {!alert.details.studentRefs && (
+              <AppText color="textSecondary" isTabular>
+                {getAlertSummary(alert, formatters, today)}
+              </AppText>
+            )}
           </View>
           <StudentList details={alert.details} />
-          <AlertMap alert={alert} />
+          {/* An urgent alert puts the call to the driver ahead of the map. */}
+          {!alert.isUrgent && <AlertMap alert={alert} />}
           {alert.vehicleId && <AlertVehicle vehicleId={alert.vehicleId} />}
           {!alert.vehicleId && alert.routeId && <AlertRoute routeId={alert.routeId} />}
+          {alert.isUrgent && <AlertMap alert={alert} />}
         </View>
-        <HistoryList entries={getAlertHistory(alert, pendingActions, me.id)} />
+        <HistoryList
+          entries={getAlertHistory(alert, pendingActions, me.id)}
+          date={getAlertDate(alert.createdAt)}
+        />
       </ScrollView>
-      <AlertActions alert={alert} status={status} />
+      <AlertActions alert={alert} />
     </>
   );
 }

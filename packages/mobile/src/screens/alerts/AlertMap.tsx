@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppMap } from '../../components/map/AppMap';
 import { PinMarker } from '../../components/map/PinMarker';
 import { RouteLine } from '../../components/map/RouteLine';
+import type { Point } from '../../helpers/distance';
 import { useRoute } from '../../hooks/useRoute';
 import type { Alert } from '../../services/types';
 import { radii, useTheme } from '../../theme';
@@ -13,6 +14,17 @@ const PIN_LABELS: Partial<Record<Alert['type'], string>> = {
   signal_lost: 'Last seen here',
   student_not_alighted: 'Trip ended here',
 };
+
+const METERS_PER_DEGREE_LATITUDE = 111_320;
+
+/** Widens the view by the distance from the route, so that the route's line is in it. */
+function getVisibleCoordinates(center: Point, radiusMeters: number | undefined): Point[] {
+  if (radiusMeters === undefined) {
+    return [center];
+  }
+  const radiusDeg = radiusMeters / METERS_PER_DEGREE_LATITUDE;
+  return [-radiusDeg, radiusDeg].map(offsetDeg => ({ ...center, lat: center.lat + offsetDeg }));
+}
 
 interface AlertMapProps {
   alert: Alert;
@@ -29,7 +41,7 @@ export function AlertMap({ alert }: AlertMapProps) {
   return (
     <AppMap
       accessibilityLabel="Map of where it happened"
-      initialCoordinates={[{ lat, lng }]}
+      initialCoordinates={getVisibleCoordinates({ lat, lng }, alert.details.distanceMeters)}
       isInteractive={false}
       style={styles.map}
     >

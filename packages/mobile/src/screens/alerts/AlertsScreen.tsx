@@ -146,7 +146,7 @@ function getEmptyMessage({ range, status }: AlertFilter, today: string): string 
   const period =
     from === to
       ? `on ${formatDate(from, today)}`
-      : `from ${formatDate(from, today)} to ${formatDate(to, today)}`;
+      : `from ${formatDate(from, to)} to ${formatDate(to, today)}`;
   return status ? `Nothing raised ${period} is ${status}.` : `Nothing was raised ${period}.`;
 }
 

@@ -2,7 +2,9 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { SectionHeader } from '../../components/SectionHeader';
+import { joinDetails } from '../../helpers/wording';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getAlertDate } from '../../services/alerts/alertCache';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import type { HistoryEntry } from './alertHistory';
 
@@ -12,17 +14,21 @@ const DOT_OFFSET = 4;
 
 interface HistoryListProps {
   entries: HistoryEntry[];
+  /** The alert's date. Entries on it show only their time. */
+  date: string;
 }
 
-export function HistoryList({ entries }: HistoryListProps) {
+export function HistoryList({ entries, date }: HistoryListProps) {
   const styles = useStyles();
-  const { formatDateTime } = useFormatters();
+  const { formatDay, formatTime } = useFormatters();
   return (
     <>
       <SectionHeader title="History" />
       <View role="list" style={styles.list}>
         {entries.map(({ title, detail, time }, index) => {
           const nextEntry = entries[index + 1];
+          const otherDay = time !== null && getAlertDate(time) !== date && formatDay(time);
+          const subtitle = joinDetails(detail, otherDay);
           return (
             <View key={title} role="listitem" accessible style={styles.entry}>
               <View style={styles.track}>
@@ -36,13 +42,13 @@ export function HistoryList({ entries }: HistoryListProps) {
                   <AppText variant="headline">{title}</AppText>
                   {time !== null && (
                     <AppText variant="headline" isTabular>
-                      {formatDateTime(time)}
+                      {formatTime(time)}
                     </AppText>
                   )}
                 </View>
-                {detail !== '' && (
+                {subtitle !== '' && (
                   <AppText variant="footnote" color="textSecondary">
-                    {detail}
+                    {subtitle}
                   </AppText>
                 )}
               </View>

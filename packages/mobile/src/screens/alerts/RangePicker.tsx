@@ -100,7 +100,7 @@ export function RangePicker({ selection, onSelect, onClose }: RangePickerProps) 
             <Notice tone="critical" message={error} />
           ) : (
             <AppText variant="footnote" color="textSecondary" align="center" isTabular>
-              {`${formatCount(countDays(range), 'day')} selected, of at most ${MAX_RANGE_DAYS}`}
+              {`${formatCount(countDays(range), 'day')} selected · up to ${MAX_RANGE_DAYS} days`}
             </AppText>
           )}
         </View>

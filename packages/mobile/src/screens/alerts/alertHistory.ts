@@ -18,13 +18,13 @@ const TYPE_WORDING: Record<Alert['type'], { source: string; start?: string; end:
     start: 'Trip ended',
     end: 'Later scans arrived',
   },
-  overspeed: { source: 'From the tracker', start: 'Went over the limit', end: 'Slowed down' },
+  overspeed: { source: 'From the tracker', start: 'Went over the limit', end: 'Speeding ended' },
   signal_lost: { source: 'No positions received', start: 'Last position', end: 'Reporting again' },
   off_route: { source: 'From the tracker', start: 'Left the route', end: 'Detour ended' },
   running_late: { source: 'From the timetable', start: 'Fell behind', end: 'Delay ended' },
   trip_not_started: { source: 'From the timetable', start: 'Due to depart', end: 'Trip started' },
   login_locked: { source: 'From the sign-in check', end: 'Lock lifted' },
-  document_expiry: { source: 'From the documents on file', end: 'Reminder superseded' },
+  document_expiry: { source: 'From the documents on file', end: 'Renewed, or date reached' },
 };
 
 // A start that is closer than this to the alert adds nothing to its history.

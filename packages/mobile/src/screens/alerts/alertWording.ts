@@ -1,6 +1,6 @@
 // What the user reads about an alert. Measured values appear in the user's units.
 
-import { countDays } from '../../helpers/dateRange';
+import { countDays, formatDate } from '../../helpers/dateRange';
 import { formatDuration } from '../../helpers/units';
 import { formatCount, joinDetails } from '../../helpers/wording';
 import type { Formatters } from '../../hooks/useFormatters';
@@ -64,7 +64,7 @@ export function getAlertSummary(alert: Alert, formatters: Formatters, today: str
         alert.userRef,
       );
     case 'document_expiry':
-      return joinDetails(alert.vehicleLabel, formatExpiry(details.expiresOn ?? today, today));
+      return joinDetails(alert.vehicleLabel, formatExpiry(alert, today));
   }
 }
 
@@ -87,7 +87,12 @@ function getSilenceSummary(alert: Alert, formatters: Formatters): string {
   );
 }
 
-function formatExpiry(expiresOn: string, today: string): string {
+function formatExpiry({ details, endedAt }: Alert, today: string): string {
+  const expiresOn = details.expiresOn ?? today;
+  // The document may have been renewed since, so its old date is not counted down.
+  if (endedAt) {
+    return `was due ${formatDate(expiresOn, today)}`;
+  }
   const dayCount = countDays({ from: today, to: expiresOn }) - 1;
   if (dayCount === 0) {
     return 'expires today';

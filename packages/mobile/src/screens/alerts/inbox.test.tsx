@@ -139,7 +139,7 @@ test('refuses a range of 100 days', async () => {
   }
   await pressOption('checkbox', /October 3,/);
 
-  expect(screen.getByText('Choose 90 days or fewer. This range is 100 days.')).toBeOnTheScreen();
+  expect(screen.getByText('100 days is over the 90-day limit.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
 });
 
@@ -156,6 +156,17 @@ test('switches to the mode of the vehicle on "Go to vehicle"', async () => {
   await openTab('Map');
 
   expect(screen.getByRole('radio', { name: 'Fleet' })).toBeChecked();
+});
+
+test('does not resolve an alert on a double tap on Acknowledge', async () => {
+  const alert = buildAlert();
+  await openInbox([alert]);
+  await pressButton(/^Overspeed/);
+
+  await pressButton('Acknowledge');
+  await pressButton('Resolve');
+
+  expect(alert.status).toBe('acknowledged');
 });
 
 test('shows who acknowledged an alert that is open on the screen', async () => {

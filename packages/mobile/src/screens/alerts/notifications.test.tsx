@@ -77,6 +77,16 @@ test.each<[string, () => Partial<Alert>]>([
   expect(queryBanner()).toBeNull();
 });
 
+test('notifies when recent positions confirm an alert from a late upload', async () => {
+  const { server, platform } = await renderApp();
+  const alert = buildAlert({ isBackfilled: true });
+  await sendAlerts(server, alert);
+
+  await sendAlerts(server, { ...alert, version: 2, isBackfilled: false });
+
+  expect(platform.notifications.display).toHaveBeenCalledTimes(1);
+});
+
 test('notifies on a phone whose clock is 4 minutes fast', async () => {
   const { server, platform, setIsOnline } = await renderApp();
   server.clockOffsetMs = -4 * 60_000;

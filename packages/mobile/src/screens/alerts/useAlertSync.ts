@@ -47,13 +47,14 @@ function createQueue(scope: OrganizationScope): AlertActionQueue {
     isServerReachable: () => statusStore.getState().status === 'live',
     onSettled: alert => {
       storeReceivedAlerts(queryClient, [alert]);
-      refetchSummary(scope);
+      // The tab badge subtracts the action until the server's count includes it.
+      return refetchSummary(scope);
     },
   });
 }
 
-function refetchSummary({ api, queryClient }: OrganizationScope): void {
-  void queryClient.invalidateQueries({ queryKey: getAlertSummaryQuery(api).queryKey });
+function refetchSummary({ api, queryClient }: OrganizationScope): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: getAlertSummaryQuery(api).queryKey });
 }
 
 function subscribeToAlertFrames(scope: OrganizationScope): () => void {
@@ -66,7 +67,7 @@ function subscribeToAlertFrames(scope: OrganizationScope): () => void {
       () => {
         timer = undefined;
         nextRefetchAt = Date.now() + SUMMARY_REFETCH_INTERVAL_MS;
-        refetchSummary(scope);
+        void refetchSummary(scope);
       },
       Math.max(0, nextRefetchAt - Date.now()),
     );

@@ -40,8 +40,8 @@ interface AlertActionQueueOptions {
   userId: string;
   /** Whether the socket is connected, which shows that a request failed on its own account. */
   isServerReachable: () => boolean;
-  /** Receives the server's record just before its action leaves the queue. */
-  onSettled: (alert: Alert) => void;
+  /** Receives the server's record. Its action leaves the queue when the promise resolves. */
+  onSettled: (alert: Alert) => Promise<void>;
 }
 
 export function loadQueueState(
@@ -136,7 +136,7 @@ export class AlertActionQueue {
       }
       throw error;
     });
-    onSettled(alert);
+    await onSettled(alert);
     this.discard(action);
     // Repeating a colleague's status succeeds, and keeps the colleague's name.
     const actorId = action.status === 'resolved' ? alert.resolvedBy : alert.acknowledgedBy;

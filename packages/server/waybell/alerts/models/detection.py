@@ -113,6 +113,7 @@ class VehicleEpisode(models.Model):
     trip_id = models.UUIDField(null=True)
     is_confirmed = models.BooleanField()
     clear_timestamp = models.FloatField(null=True)
+    is_backfilled = models.BooleanField(default=False)
 
     def __str__(self) -> str:
         return f"{self.type} of vehicle {self.vehicle_id}"

@@ -94,6 +94,16 @@ def test_mail_outage_only_delays_message(vehicle, admin, mailoutbox):
     assert get_recipients(mailoutbox) == [admin.email]
 
 
+def test_run_stops_at_first_timeout(vehicle, admin, member):
+    subscribe(member, "sos")
+    raise_sos(vehicle)
+
+    with patch(SEND_METHOD, side_effect=TimeoutError) as send_message:
+        send_due_emails(now=START)
+
+    assert send_message.call_count == 1
+
+
 def test_refused_recipient_does_not_block_others(vehicle, admin, member):
     subscribe(member, "sos")
     alert = raise_sos(vehicle)

@@ -114,6 +114,24 @@ def test_buffered_overspeed_is_recorded_without_email(vehicle, admin):
     assert not AlertEmail.objects.exists()
 
 
+def test_buffered_overspeed_is_emailed_once_a_recent_position_continues_it(vehicle, admin):
+    EmailSubscription.objects.create(membership=admin.memberships.get(), alert_types=["overspeed"])
+    detect_position_alerts([build_movement(vehicle, [0, 30, 60], speed_kmh=120)], {}, get_time(10))
+
+    drive(vehicle, 10, 11, speed_kmh=120)
+
+    assert not Alert.objects.get().is_backfilled
+    assert AlertEmail.objects.count() == 1
+
+
+def test_buffered_overspeed_stays_backfilled_if_recent_positions_are_slow(vehicle):
+    detect_position_alerts([build_movement(vehicle, [0, 30, 60], speed_kmh=120)], {}, get_time(10))
+
+    drive(vehicle, 10, 15)
+
+    assert Alert.objects.get().is_backfilled
+
+
 def test_sustained_distance_from_line_raises_off_route(vehicle, trip):
     drive(vehicle, 0, 5, trip=trip, offset_meters=400)
 
