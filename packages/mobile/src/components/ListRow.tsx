@@ -42,7 +42,7 @@ export function ListRow({
     <View style={[styles.content, hasSeparator && styles.separator]}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="headline" color={titleColor} numberOfLines={isStacked ? 4 : 2}>
+        <AppText variant="headline" color={titleColor} numberOfLines={isStacked ? 6 : 3}>
           {title}
         </AppText>
         {subtitle ? (

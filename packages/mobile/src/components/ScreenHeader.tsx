@@ -30,7 +30,7 @@ export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps) {
           role="heading"
           variant="headline"
           align="center"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.5}
         >
           {title}

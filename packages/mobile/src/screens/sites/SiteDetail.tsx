@@ -54,7 +54,7 @@ export function SiteDetail({ site }: SiteDetailProps) {
           <PinMarker
             coordinate={position}
             color={colors.brand}
-            label={site.name}
+
             accessibilityLabel={site.name}
           />
         </MapCard>

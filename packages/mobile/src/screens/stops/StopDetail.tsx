@@ -74,7 +74,7 @@ export function StopDetail({ stop }: StopDetailProps) {
         <PinMarker
           coordinate={stop}
           color={colors.brand}
-          label={stop.name}
+
           accessibilityLabel={stop.name}
         />
         {vehicleIds.map(vehicleId => (

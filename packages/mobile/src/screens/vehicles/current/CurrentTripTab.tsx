@@ -24,6 +24,7 @@ import { TripHeadline } from './TripHeadline';
 import { TripStats } from './TripStats';
 
 const SHEET_HEIGHT = 356;
+const SHEET_HEIGHT_WITHOUT_STOPS = 250;
 
 interface CurrentTripTabProps {
   vehicle: Vehicle;
@@ -37,6 +38,8 @@ export function CurrentTripTab({ vehicle }: CurrentTripTabProps) {
   const route = useRoute(trip ? trip.routeId : (nextRun?.routeId ?? vehicle.routeId));
   const callDriver = useCallDriver(vehicle);
   const position = getPoint(vehicle);
+  // Otherwise the tiles would only repeat the headline's "Last seen".
+  const hasStats = progress.status !== 'offline' || trip !== undefined || nextRun !== undefined;
 
   if (!position) {
     return (
@@ -50,7 +53,7 @@ export function CurrentTripTab({ vehicle }: CurrentTripTabProps) {
   }
   return (
     <MapSheetLayout
-      preferredSheetHeight={SHEET_HEIGHT}
+      preferredSheetHeight={route ? SHEET_HEIGHT : SHEET_HEIGHT_WITHOUT_STOPS}
       renderMap={padding => (
         <FollowingMap
           vehicle={vehicle}
@@ -62,9 +65,11 @@ export function CurrentTripTab({ vehicle }: CurrentTripTabProps) {
       )}
     >
       <TripHeadline headline={getHeadline({ vehicle, progress, nextRun, formatters })} />
-      <Inset>
-        <TripStats vehicle={vehicle} progress={progress} route={route} />
-      </Inset>
+      {hasStats && (
+        <Inset>
+          <TripStats vehicle={vehicle} progress={progress} route={route} />
+        </Inset>
+      )}
       {trip && trip.stopCount > 0 && (
         <ActiveStopLine progress={progress} mode={vehicle.mode} hidesEarlierStops />
       )}

@@ -16,6 +16,9 @@ import { spacing } from '../../../theme';
 import { getFollowCoordinates } from './mapGeometry';
 import { TripLines } from './TripLines';
 
+// Clears the vehicle's halo while it stands at the stop.
+const STOP_LABEL_OFFSET = 24;
+
 interface FollowingMapProps {
   vehicle: Vehicle;
   position: Point;
@@ -56,6 +59,7 @@ export function FollowingMap({ vehicle, position, progress, route, padding }: Fo
           <LabelMarker
             coordinate={nextStop}
             text={nextStop.name}
+            offset={STOP_LABEL_OFFSET}
             placement={nextStop.lat < lat ? 'below' : 'above'}
           />
         )}
