@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { interceptServerConnection, openTab, signIn } from './support/app';
 import { createOrganization, postPositions } from './support/server';
 
-const VAN_POSITION = { deviceId: 'Van 7', lat: 40.76, lng: -111.89 };
+const BUS_POSITION = { deviceId: 'Bus 7', lat: 40.76, lng: -111.89 };
 
 /** Signs in, opens only the map, and restarts the app with the server out of reach. */
 async function restartOffline(page: Page) {
@@ -13,14 +13,14 @@ async function restartOffline(page: Page) {
       { name: 'Elm Park', lat: 40.75, lng: -111.88 },
       { name: 'Birch Ave', lat: 40.74, lng: -111.88 },
     ],
-    routes: [{ name: 'Maple Loop', stops: ['Elm Park', 'Birch Ave'] }],
-    vehicles: [{ label: 'Van 7' }],
+    routes: [{ name: 'Maple Loop', stops: ['Elm Park', 'Birch Ave'], mode: 'school' }],
+    vehicles: [{ label: 'Bus 7', mode: 'school' }],
   });
-  await postPositions(organization, [{ ...VAN_POSITION, speedKmh: 0, secondsAgo: 10 }]);
+  await postPositions(organization, [{ ...BUS_POSITION, speedKmh: 0, secondsAgo: 10 }]);
   const connection = await interceptServerConnection(page);
   await signIn(page, organization.member);
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  for (const text of ['Van 7', 'North Depot', 'Elm Park', 'Maple Loop', 'pageParams']) {
+  for (const text of ['Bus 7', 'North Depot', 'Elm Park', 'Maple Loop', 'pageParams']) {
     await expect.poll(readStorage).toContain(text);
   }
   await connection.block();
@@ -35,7 +35,7 @@ test('a cold start offline shows the map and every list under the bar', async ({
     await expect(page.getByText(/Last updated \d+:\d\d/)).toBeVisible();
   };
 
-  await expect(page.getByTestId('map').getByLabel('Van 7, idle')).toBeVisible();
+  await expect(page.getByTestId('map').getByLabel('Bus 7, idle')).toBeVisible();
   await openTab(page, 'Stops');
   await expectOnScreen('Elm Park');
   await openTab(page, 'Alerts');
@@ -51,10 +51,10 @@ test('a cold start offline shows the map and every list under the bar', async ({
 test('the app catches up by itself when the server is back', async ({ page }) => {
   const { organization, connection } = await restartOffline(page);
   await expect(page.getByText(/Last updated/)).toBeVisible();
-  await postPositions(organization, [{ ...VAN_POSITION, lat: 40.761, speedKmh: 40 }]);
+  await postPositions(organization, [{ ...BUS_POSITION, lat: 40.761, speedKmh: 40 }]);
 
   connection.restore();
 
-  await expect(page.getByTestId('map').getByLabel('Van 7, moving')).toBeVisible();
+  await expect(page.getByTestId('map').getByLabel('Bus 7, moving')).toBeVisible();
   await expect(page.getByText(/Last updated/)).toBeHidden();
 });

@@ -18,6 +18,7 @@ export function SessionSwitch() {
       return (
         <ChooseOrganizationScreen
           organizations={session.account.organizations}
+          lastUsedOrganizationId={session.account.me.activeOrgId}
           removedOrganization={session.removedOrganization}
         />
       );

@@ -91,7 +91,7 @@ export class FakeServer {
 
   installGlobals(): void {
     Object.assign(globalThis, {
-      fetch: (request: Request, init: RequestInit) => this.answerRequest(request, init),
+      fetch: (url: string, init: RequestInit) => this.answerRequest(new Request(url, init), init),
       WebSocket: jest.fn((url: string) => new FakeSocket(this, url)),
       XMLHttpRequest: jest.fn(() => new FakeUpload(this)),
     });

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -12,18 +13,22 @@ import { useSessionManager } from '../../hooks/useSessionManager';
 import type { Organization } from '../../services/types';
 import { spacing } from '../../theme';
 import { OrganizationList } from './OrganizationList';
+import { useSignOut } from './useSignOut';
 
 interface ChooseOrganizationScreenProps {
   organizations: Organization[];
+  lastUsedOrganizationId: string | null;
   removedOrganization?: Organization;
 }
 
 /** Shown while no organization is open: after signing in, or after a removal. */
 export function ChooseOrganizationScreen({
   organizations,
+  lastUsedOrganizationId,
   removedOrganization,
 }: ChooseOrganizationScreenProps) {
   const sessionManager = useSessionManager();
+  const { requestSignOut, warningDialogProps } = useSignOut();
   const hasOrganizations = organizations.length > 0;
   const isAccessRemoved = removedOrganization !== undefined || !hasOrganizations;
   const removalMessage = removedOrganization
@@ -51,7 +56,10 @@ export function ChooseOrganizationScreen({
         </View>
         {isAccessRemoved && hasOrganizations && <SectionHeader title="Your other organizations" />}
         <OrganizationList
-          organizations={organizations}
+          organizations={[
+            ...organizations.filter(({ id }) => id === lastUsedOrganizationId),
+            ...organizations.filter(({ id }) => id !== lastUsedOrganizationId),
+          ]}
           onSelect={organizationId => void sessionManager.selectOrganization(organizationId)}
         />
       </ScrollView>
@@ -63,8 +71,9 @@ export function ChooseOrganizationScreen({
             onPress={() => void sessionManager.refreshAccount()}
           />
         )}
-        <Button variant="plain" label="Sign out" onPress={() => void sessionManager.signOut()} />
+        <Button variant="plain" label="Sign out" onPress={requestSignOut} />
       </View>
+      <ConfirmDialog {...warningDialogProps} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
@@ -20,6 +20,9 @@ import { hasErrorCode } from '../../services/api/ApiError';
 import type { SessionEndReason } from '../../services/session/Authenticator';
 import { spacing } from '../../theme';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
+
+// With a message, and room for the system bars.
+const FORM_HEIGHT = 620;
 
 interface Credentials {
   email: string;
@@ -51,6 +54,9 @@ export function SignInScreen({ endReason, initialEmail = '' }: SignInScreenProps
     defaultValues: { email: initialEmail, password: '' },
   });
 
+  // Centring the form would move the fields whenever a message appears.
+  const paddingTop = Math.max(spacing.xl, (useWindowDimensions().height - FORM_HEIGHT) / 2);
+
   const submitForm = handleSubmit(async ({ email, password }) => {
     setSignInError(null);
     await sessionManager.signIn(email, password).catch(setSignInError);
@@ -63,7 +69,7 @@ export function SignInScreen({ endReason, initialEmail = '' }: SignInScreenProps
 
   return (
     <Screen hasBottomInset>
-      <FormScrollView contentStyle={styles.content}>
+      <FormScrollView contentStyle={[styles.content, { paddingTop }]}>
         <BrandMark />
         <View style={styles.heading}>
           <AppText role="heading" variant="largeTitle">
@@ -120,7 +126,7 @@ export function SignInScreen({ endReason, initialEmail = '' }: SignInScreenProps
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingHorizontal: spacing.xl, paddingBottom: 64 },
+  content: { paddingHorizontal: spacing.xl },
   heading: { gap: spacing.xs, marginVertical: spacing.sm },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 });

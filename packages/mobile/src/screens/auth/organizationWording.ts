@@ -1,7 +1,7 @@
 import type { Mode, Organization } from '../../services/types';
 
 export const ROLE_NAMES: Record<Organization['role'], string> = {
-  admin: 'Administrator',
+  admin: 'Admin',
   member: 'Member',
 };
 

@@ -1,6 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect, useState } from 'react';
-import { AppState, Linking, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
@@ -19,6 +19,7 @@ const CATEGORIES: { category: AlertCategory; title: string; subtitle: string }[]
 
 export function NotificationSettings() {
   const { settings, updateSettings } = useSettings();
+  const { location } = usePlatform();
   const hasPermission = useHasNotificationPermission();
 
   const setCategoryEnabled = (category: AlertCategory, isEnabled: boolean) => {
@@ -46,12 +47,12 @@ export function NotificationSettings() {
             tone="caution"
             icon={BellOff}
             message="Notifications are turned off for Waybell on this phone."
-            action={{ label: 'Turn on', onPress: () => void Linking.openSettings() }}
+            action={{ label: 'Open settings', onPress: () => void location.openSettings() }}
           />
         )}
         <AppText variant="footnote" color="textSecondary">
           Notifications arrive only while Waybell is running. Urgent alerts, such as an SOS, are
-          also sent by e-mail. An administrator chooses who gets them in the web console.
+          also sent by e-mail.
         </AppText>
       </View>
     </>

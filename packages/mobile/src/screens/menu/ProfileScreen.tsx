@@ -53,12 +53,7 @@ export function ProfileScreen() {
           enterKeyHint="done"
           onSubmitEditing={form.saveForm}
         />
-        <TextField
-          label="E-mail"
-          value={me.email}
-          readOnly
-          hint="You sign in with this address, so it can’t be changed here."
-        />
+        <TextField label="E-mail" value={me.email} readOnly hint="You sign in with this address." />
         {form.errorMessage !== null && <Notice tone="critical" message={form.errorMessage} />}
         <Button label="Save" isLoading={form.isSaving} onPress={form.saveForm} />
       </FormScrollView>

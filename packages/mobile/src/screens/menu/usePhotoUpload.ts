@@ -17,12 +17,12 @@ export const UPLOAD_FAILURE_MESSAGE = 'The photo didn’t upload, so nothing has
 
 const SOURCE_PROBLEMS = {
   camera: {
-    denied: 'Waybell isn’t allowed to use the camera. You can allow it in your phone’s settings.',
+    denied: 'Waybell isn’t allowed to use the camera.',
     unavailable: 'The camera isn’t available on this phone.',
     alternative: { source: 'gallery', label: 'Use gallery' },
   },
   gallery: {
-    denied: 'Waybell isn’t allowed to open your photos. You can allow it in your phone’s settings.',
+    denied: 'Waybell isn’t allowed to open your photos.',
     unavailable: 'That photo couldn’t be opened.',
     alternative: { source: 'camera', label: 'Use camera' },
   },

@@ -12,6 +12,15 @@ export type Authorize = <T>(send: (headers: Record<string, string>) => Promise<T
 export function createApiClient(serverUrl: string, authorize: Authorize = send => send({})) {
   return createClient<paths>({
     baseUrl: serverUrl,
-    fetch: request => authorize(headers => sendRequest(request, headers)),
+    fetch: async request => {
+      const { url, method, signal } = request;
+      // A request's body can be read only once, and `authorize` may send it twice.
+      const body = (await request.text()) || undefined;
+      return authorize(callerHeaders => {
+        const headers = new Headers(request.headers);
+        Object.entries(callerHeaders).forEach(([name, value]) => headers.set(name, value));
+        return sendRequest(url, { method, headers, body, signal });
+      });
+    },
   });
 }

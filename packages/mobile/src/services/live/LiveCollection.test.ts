@@ -140,3 +140,13 @@ test('a burst of frames is applied as the first frame and then one batch', () =>
 
   expect(versions).toEqual([6, 9]);
 });
+
+test('frames are still applied while timers are stopped', () => {
+  const { vehicles } = createVehicles([bus]);
+  vehicles.receiveChanges([buildVehicleUpdate(bus, { version: 6 })]);
+
+  jest.setSystemTime(Date.now() + 2 * FLUSH_INTERVAL_MS);
+  vehicles.receiveChanges([buildVehicleUpdate(bus, { version: 7 })]);
+
+  expect(vehicles.getRecord('bus')?.version).toBe(7);
+});

@@ -25,11 +25,12 @@ export class LiveCollection<TRecord extends VersionedRecord, TUpdate extends Ver
   readonly query;
 
   private records: TRecord[] = [];
-  private recordsByVehicleId = new Map<string, TRecord>();
+  private readonly recordsByVehicleId = new Map<string, TRecord>();
   private readonly recordListeners = new Map<string, Set<() => void>>();
   private readonly listeners = new Set<(changedRecords: TRecord[]) => void>();
   private bufferedChanges: (TRecord | TUpdate)[] = [];
   private flushTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastFlushAt = 0;
   /** For each request in flight, the changes that have arrived since it started. */
   private readonly changeLogs = new Set<(TRecord | TUpdate)[]>();
   private readonly unsubscribeFromCache: () => void;
@@ -76,7 +77,8 @@ export class LiveCollection<TRecord extends VersionedRecord, TUpdate extends Ver
       this.bufferedChanges.push(change);
       this.changeLogs.forEach(changeLog => changeLog.push(change));
     }
-    if (this.flushTimer === undefined) {
+    // Android stops timers in the background while frames keep arriving, so the clock is checked too.
+    if (this.flushTimer === undefined || Date.now() - this.lastFlushAt > FLUSH_INTERVAL_MS) {
       this.flushChanges();
     }
   }
@@ -89,7 +91,9 @@ export class LiveCollection<TRecord extends VersionedRecord, TUpdate extends Ver
   private flushChanges(): void {
     const changes = this.bufferedChanges;
     this.bufferedChanges = [];
+    clearTimeout(this.flushTimer);
     this.flushTimer = undefined;
+    this.lastFlushAt = Date.now();
     if (changes.length === 0) {
       return;
     }
@@ -118,31 +122,26 @@ export class LiveCollection<TRecord extends VersionedRecord, TUpdate extends Ver
     if (records === undefined || records === this.records) {
       return;
     }
-    const previousIndex = this.recordsByVehicleId;
-    const index = new Map<string, TRecord>();
-    const changedRecords: TRecord[] = [];
-    for (const listedRecord of records) {
-      const vehicleId = this.options.getVehicleId(listedRecord);
-      const previousRecord = previousIndex.get(vehicleId);
-      // The cache shares structure by list index, so a removal copies every record after it.
-      const record = replaceEqualDeep(previousRecord, listedRecord);
-      index.set(vehicleId, record);
-      if (record !== previousRecord) {
-        changedRecords.push(record);
-      }
-    }
+    const { getVehicleId } = this.options;
+    const previousRecords = this.records;
     this.records = records;
-    this.recordsByVehicleId = index;
+    // Only the list entries that differ are examined, so the cost follows the size of the change.
+    const newEntries = records.filter((record, index) => record !== previousRecords[index]);
+    const oldEntries = previousRecords.filter((record, index) => record !== records[index]);
 
-    this.recordListeners.forEach((listeners, vehicleId) => {
-      if (index.get(vehicleId) !== previousIndex.get(vehicleId)) {
-        listeners.forEach(listener => {
-          listener();
-        });
-      }
+    const listedIds = new Set(newEntries.map(getVehicleId));
+    const removedIds = oldEntries.map(getVehicleId).filter(id => !listedIds.has(id));
+    // The cache shares structure by list index, so a removal copies every record after it.
+    const changedRecords = newEntries.filter(record => {
+      const indexedRecord = this.getRecord(getVehicleId(record));
+      return replaceEqualDeep(indexedRecord, record) !== indexedRecord;
     });
-    this.listeners.forEach(listener => {
-      listener(changedRecords);
-    });
+    removedIds.forEach(vehicleId => this.recordsByVehicleId.delete(vehicleId));
+    changedRecords.forEach(record => this.recordsByVehicleId.set(getVehicleId(record), record));
+
+    for (const vehicleId of [...removedIds, ...changedRecords.map(getVehicleId)]) {
+      this.recordListeners.get(vehicleId)?.forEach(listener => listener());
+    }
+    this.listeners.forEach(listener => listener(changedRecords));
   }
 }

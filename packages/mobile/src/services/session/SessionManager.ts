@@ -43,6 +43,11 @@ export class SessionManager {
     };
   }
 
+  getAccount(): Account | undefined {
+    const session = this.store.getState();
+    return 'account' in session ? session.account : undefined;
+  }
+
   async signIn(email: string, password: string): Promise<void> {
     const { config, storage, tokenStore } = this.platform;
     const tokens = await readData(
@@ -218,11 +223,6 @@ export class SessionManager {
     this.authenticator = null;
     this.setSession(session);
     await Promise.all([eraseData(storage), tokenStore.clearTokens().catch(reportStorageError)]);
-  }
-
-  private getAccount(): Account | undefined {
-    const session = this.store.getState();
-    return 'account' in session ? session.account : undefined;
   }
 
   private setSession(session: Session): void {

@@ -93,6 +93,16 @@ describe('an expired session', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(buildMe().email);
   });
 
+  test('is noticed at once when the server closes the socket', async () => {
+    const { server } = await renderApp();
+    server.handle('POST /auth/refresh', () => createErrorResponse(401, 'invalid_token'));
+
+    act(() => server.closeSockets(4401));
+    await flushRequests();
+
+    expect(screen.getByText(/Your session has expired/)).toBeOnTheScreen();
+  });
+
   test('erases the cache and keeps unsent data', async () => {
     const { platform } = await renderAppWithExpiredSession();
 

@@ -1,7 +1,9 @@
 // Device storage of a session: `session`, and `user/USER_ID/ORGANIZATION_ID/...` for its data.
 import type { KeyValueStorage } from '../../platform/storage/types';
+import { loadQueueState } from '../alerts/AlertActionQueue';
 import { CACHE_KEY_PREFIX } from '../cache/queryStorage';
 import { loadValue, reportStorageError, saveValue } from '../jsonStorage';
+import { ScopedStorage } from '../ScopedStorage';
 import type { Account } from './account';
 
 const SESSION_KEY = 'session';
@@ -24,6 +26,19 @@ export function loadSession(storage: KeyValueStorage): Promise<StoredSession | n
 
 export function saveSession(storage: KeyValueStorage, session: StoredSession): Promise<void> {
   return saveValue(storage, SESSION_KEY, SESSION_FORMAT_VERSION, session);
+}
+
+/** Counts the stored alert actions that have not been sent, in all of the user's organizations. */
+export async function countUnsentAlertActions(
+  storage: KeyValueStorage,
+  account: Account,
+): Promise<number> {
+  const queueStates = await Promise.all(
+    account.organizations.map(({ id }) =>
+      loadQueueState(new ScopedStorage(storage, getOrganizationKeyPrefix(account.me.id, id))),
+    ),
+  );
+  return queueStates.flatMap(state => state?.actions ?? []).length;
 }
 
 export function eraseAllUserData(storage: KeyValueStorage): Promise<void> {
