@@ -3,6 +3,8 @@
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta
+from functools import cached_property
+from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -21,6 +23,14 @@ def get_service_origin(service_date: date, zone: ZoneInfo) -> int:
     when daylight saving starts and ends.
     """
     return int(datetime.combine(service_date, time(12), zone).timestamp()) - NOON_SECONDS
+
+
+class DefaultRoute(NamedTuple):
+    """A result of get_default_route_id, which every position needs, and the Unix times between which it holds."""
+
+    route_id: UUID | None
+    valid_from: float
+    valid_until: float
 
 
 class ServiceDay:
@@ -53,11 +63,24 @@ class Timetable:
     # The substitute vehicle's id, by run id and service date.
     assignments: Mapping[tuple[UUID, date], UUID]
     _service_days: dict[date, ServiceDay] = field(default_factory=dict, init=False, repr=False)
-    _scheduled_vehicle_ids: set[UUID | None] = field(init=False, repr=False)
+    _default_routes: dict[UUID, DefaultRoute] = field(default_factory=dict, init=False, repr=False)
 
-    def __post_init__(self) -> None:
-        run_vehicle_ids = (run.vehicle_id for run in self.runs.values())
-        self._scheduled_vehicle_ids = {*run_vehicle_ids, *self.assignments.values()}
+    @cached_property
+    def stop_route_ids(self) -> Mapping[UUID, Sequence[UUID]]:
+        """The ids of the routes that serve each stop, by stop id."""
+        route_ids: dict[UUID, list[UUID]] = {}
+        for route in self.routes.values():
+            for stop_id in {stop.id for stop in route.stops}:
+                route_ids.setdefault(stop_id, []).append(route.id)
+        return route_ids
+
+    @cached_property
+    def _scheduled_vehicle_ids(self) -> set[UUID | None]:
+        return {*(run.vehicle_id for run in self.runs.values()), *self.assignments.values()}
+
+    @cached_property
+    def _substitute_vehicle_ids(self) -> set[UUID]:
+        return set(self.assignments.values())
 
     def get_service_date(self, now: datetime) -> date:
         return now.astimezone(self.zone).date()
@@ -115,7 +138,7 @@ class Timetable:
     def get_vehicle_route_ids(self, vehicle_id: UUID, now: datetime) -> list[UUID]:
         """Return the vehicle's assigned routes, then those on which it substitutes today."""
         route_ids = list(self.vehicle_route_ids.get(vehicle_id, ()))
-        if self.assignments and vehicle_id in self._scheduled_vehicle_ids:
+        if self.assignments and vehicle_id in self._substitute_vehicle_ids:
             today = self.get_service_date(now)
             midnight = datetime.combine(today, time.min, self.zone).timestamp()
             for service_day in self._iterate_service_days(today - timedelta(days=1), today):
@@ -127,10 +150,18 @@ class Timetable:
 
     def get_default_route_id(self, vehicle_id: UUID, now: datetime) -> UUID | None:
         """Return the route of the vehicle's next run, or else its first assigned route."""
-        occurrence = self.find_next_occurrence(vehicle_id, now)
-        if occurrence is not None:
-            return occurrence.run.route_id
-        return next(iter(self.vehicle_route_ids.get(vehicle_id, ())), None)
+        timestamp = now.timestamp()
+        cached = self._default_routes.get(vehicle_id)
+        if cached is None or not cached.valid_from <= timestamp < cached.valid_until:
+            if occurrence := self.find_next_occurrence(vehicle_id, now):
+                cached = DefaultRoute(occurrence.run.route_id, timestamp, occurrence.end_timestamp)
+            else:
+                # The search for the next run reaches one more date at midnight.
+                midnight = datetime.combine(self.get_service_date(now) + timedelta(days=1), time.min, self.zone)
+                first_route_id = next(iter(self.vehicle_route_ids.get(vehicle_id, ())), None)
+                cached = DefaultRoute(first_route_id, timestamp, midnight.timestamp())
+            self._default_routes[vehicle_id] = cached
+        return cached.route_id
 
     def _iterate_service_days(self, first_date: date, last_date: date) -> Iterator[ServiceDay]:
         for ordinal in range(first_date.toordinal(), last_date.toordinal() + 1):

@@ -26,8 +26,9 @@ class RoutePlan:
     color: str
     mode: str
     stops: tuple[StopPlan, ...]
-    # [lat, lng] pairs. Without a real line, these are the coordinates of the stops.
-    polyline: list[list[float]]
+    # (lat, lng) pairs. Without a real line, these are the coordinates of the stops. The garbage collector stops
+    # tracking tuples of numbers, whereas lists of this many points make each full collection slow.
+    polyline: tuple[tuple[float, float], ...]
     has_real_line: bool
     scans_boarding_only: bool
     # The vehicles that are assigned to the route or to one of its runs.

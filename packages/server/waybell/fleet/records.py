@@ -1,7 +1,7 @@
 """Builds the API's records from table rows and the cached timetable, with a constant number of queries."""
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
@@ -45,7 +45,7 @@ class RouteRecord(NamedTuple):
     color: str
     mode: str
     stop_ids: list[UUID]
-    polyline: list[list[float]]
+    polyline: tuple[tuple[float, float], ...]
     run_count: int
     scans_boarding_only: bool
 
@@ -57,7 +57,7 @@ class StopRecord(NamedTuple):
     lat: float
     lng: float
     kind: str
-    route_ids: list[UUID]
+    route_ids: Sequence[UUID]
 
 
 class SiteRecord(NamedTuple):
@@ -147,12 +147,8 @@ def build_route_records(organization_id: UUID, timetable: Timetable) -> Iterator
 
 
 def build_stop_records(stops: QuerySet[Stop], organization_id: UUID, timetable: Timetable) -> Iterator[StopRecord]:
-    route_ids_by_stop = defaultdict(list)
-    for route in timetable.routes.values():
-        for stop_id in {stop.id for stop in route.stops}:
-            route_ids_by_stop[stop_id].append(route.id)
     for stop_id, name, lat, lng, kind in stops.values_list("id", "name", "lat", "lng", "kind"):
-        yield StopRecord(stop_id, organization_id, name, lat, lng, kind, route_ids_by_stop[stop_id])
+        yield StopRecord(stop_id, organization_id, name, lat, lng, kind, timetable.stop_route_ids.get(stop_id, ()))
 
 
 def build_site_records(

@@ -3,6 +3,7 @@
 from collections import Counter, defaultdict
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from datetime import date, time
+from functools import cache
 from uuid import UUID
 
 from waybell.accounts.models import Organization
@@ -84,6 +85,8 @@ def _load_route_stops(organization_id: UUID) -> dict[UUID, list[StopPlan]]:
 
 
 def _load_runs(organization_id: UUID, stops_by_route: Mapping[UUID, Sequence[StopPlan]]) -> dict[UUID, RunPlan]:
+    # Runs with the same calendar share its sets.
+    get_shared_set = cache(frozenset)
     rows = (
         ScheduledRun.objects.filter(organization_id=organization_id)
         .order_by("stop_times", "id")
@@ -96,11 +99,11 @@ def _load_runs(organization_id: UUID, stops_by_route: Mapping[UUID, Sequence[Sto
             name=row.name,
             vehicle_id=row.vehicle_id,
             stop_times=tuple(row.stop_times),
-            days=frozenset(row.days),
+            days=get_shared_set(tuple(row.days)),
             start_date=row.start_date,
             end_date=row.end_date,
-            added_dates=frozenset(row.added_dates),
-            removed_dates=frozenset(row.removed_dates),
+            added_dates=get_shared_set(tuple(row.added_dates)),
+            removed_dates=get_shared_set(tuple(row.removed_dates)),
             runs_on_holidays=row.runs_on_holidays,
         )
         for row in rows
@@ -144,7 +147,7 @@ def _load_routes(
             color=route.color,
             mode=route.mode,
             stops=stops,
-            polyline=route.polyline or [[stop.lat, stop.lng] for stop in stops],
+            polyline=tuple((lat, lng) for lat, lng in route.polyline or [(stop.lat, stop.lng) for stop in stops]),
             has_real_line=route.has_real_line,
             scans_boarding_only=route.scans_boarding_only,
             vehicle_ids=tuple(vehicle_ids_by_route[route.id]),

@@ -3,6 +3,8 @@
 from dataclasses import dataclass, field
 from datetime import date
 
+from waybell.fleet.lines import Point
+
 
 @dataclass(frozen=True, slots=True)
 class FeedStop:
@@ -50,8 +52,7 @@ class FeedRun:
 class Feed:
     time_zone: str
     stops: dict[str, FeedStop]
-    # [lat, lng] pairs by shape id.
-    shapes: dict[str, list[list[float]]]
+    shapes: dict[str, list[Point]]
     runs: list[FeedRun]
     warnings: list[str]
 

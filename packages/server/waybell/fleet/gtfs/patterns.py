@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from waybell.fleet.gtfs.feed import Feed, FeedRoute, FeedRun
+from waybell.fleet.lines import Point
 
 # The GTFS route_id and the stop ids.
 PatternKey = tuple[str, tuple[str, ...]]
@@ -17,7 +18,7 @@ class Pattern:
     route: FeedRoute
     stop_ids: tuple[str, ...]
     runs: list[FeedRun]
-    polyline: list[list[float]]
+    polyline: list[Point]
     name: str
 
     @property

@@ -9,14 +9,13 @@ from zoneinfo import available_timezones
 from waybell.fleet.gtfs.feed import Feed, FeedRoute, FeedService, FeedStop
 from waybell.fleet.gtfs.runs import read_runs
 from waybell.fleet.gtfs.tables import FeedFiles, GtfsError, Row, open_feed
+from waybell.fleet.lines import Point, drop_redundant_points
 
 MAX_ID_LENGTH = 255
 WEEKDAY_COLUMNS = ("sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday")
 # The other location types are stations, entrances and nodes, at which no trip stops.
 STOP_LOCATION_TYPES = ("", "0")
 DATE_ADDED, DATE_REMOVED = "1", "2"
-# About 10 cm.
-COORDINATE_DECIMALS = 6
 
 
 def read_feed(path: Path) -> Feed:
@@ -24,7 +23,12 @@ def read_feed(path: Path) -> Feed:
     with open_feed(path) as files:
         feed = Feed(_read_time_zone(files), _read_stops(files), _read_shapes(files), runs=[], warnings=[])
         trip_rows = dict(_index_rows(files.read_rows("trips.txt", ("route_id", "service_id", "trip_id")), "trip_id"))
-        feed.runs = read_runs(files, feed, trip_rows, _read_routes(files), _read_services(files, feed.warnings))
+        services = _read_services(files, feed.warnings)
+        feed.runs = read_runs(files, feed, trip_rows, _read_routes(files), services)
+    used_service_ids = {row.get_text("service_id") for row in trip_rows.values()}
+    for service_id, service in services.items():
+        if service.start_date is None and service_id not in used_service_ids:
+            feed.warnings.append(f"Service {service_id!r} is only in calendar_dates.txt. Its dates affect no trip.")
     if not feed.runs:
         raise GtfsError("The feed has no trip with at least two stops.")
     return feed
@@ -75,16 +79,16 @@ def _read_routes(files: FeedFiles) -> dict[str, FeedRoute]:
     return routes
 
 
-def _read_shapes(files: FeedFiles) -> dict[str, list[list[float]]]:
-    points_by_shape: dict[str, dict[int, list[float]]] = defaultdict(dict)
+def _read_shapes(files: FeedFiles) -> dict[str, list[Point]]:
+    points_by_shape: dict[str, dict[int, Point]] = defaultdict(dict)
     columns = ("shape_id", "shape_pt_lat", "shape_pt_lon", "shape_pt_sequence")
     for row in files.read_optional_rows("shapes.txt", columns):
-        point = [round(value, COORDINATE_DECIMALS) for value in row.get_point("shape_pt_lat", "shape_pt_lon")]
+        point = row.get_point("shape_pt_lat", "shape_pt_lon")
         points_by_shape[row.get_required_text("shape_id")][row.get_integer("shape_pt_sequence")] = point
     return {
-        shape_id: [points[sequence] for sequence in sorted(points)]
+        shape_id: drop_redundant_points([points[sequence] for sequence in sorted(points)])
         for shape_id, points in points_by_shape.items()
-        if len(points) >= 2
+        if len(set(points.values())) >= 2
     }
 
 

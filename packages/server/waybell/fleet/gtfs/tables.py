@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from datetime import date
 from importlib.resources.abc import Traversable
 from math import isfinite
-from pathlib import Path
+from pathlib import Path, PurePosixPath
 from typing import TypeVar
 
 ValueT = TypeVar("ValueT")
@@ -122,8 +122,11 @@ def open_feed(path: Path) -> Iterator[FeedFiles]:
         with zipfile.ZipFile(path) as archive:
             if sum(member.file_size for member in archive.infolist()) > MAX_ZIP_CONTENT_BYTES:
                 raise GtfsError(f"{path} contains more than {MAX_ZIP_CONTENT_BYTES:,} bytes.")
-            members = (zipfile.Path(archive, name) for name in archive.namelist())
-            directories = [member.parent for member in members if member.name == "stop_times.txt"]
+            directories = [
+                zipfile.Path(archive, name.removesuffix("stop_times.txt"))
+                for name in archive.namelist()
+                if PurePosixPath(name).name == "stop_times.txt"
+            ]
             yield FeedFiles(_get_only_directory(path, directories))
     else:
         raise GtfsError(f"{path} is neither a directory nor a zip file.")

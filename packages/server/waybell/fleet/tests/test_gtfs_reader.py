@@ -103,6 +103,7 @@ def test_equivalent_file_gives_the_same_feed(tmp_path, replaced_files):
         (replace_text("stop_times", "8:06:00,002,2", "8:06:00,002,1"), "repeats a stop_sequence"),
         (replace_text("stop_times", "9:20:00,9:20:00", ","), "without a first or last time"),
         ({"stop_times": FILES["stop_times"][:-1]}, "'south-1' has fewer than two stops"),
+        ({"calendar_dates": [CALENDAR_DATES_HEADER, "Weekday,20270111,2"]}, "'Weekday' is only in calendar_dates"),
         ({"shapes": None}, "Shape 'north' is not in shapes.txt"),
     ],
 )
@@ -152,3 +153,12 @@ def test_file_in_another_encoding_is_refused(tmp_path):
 def test_path_that_does_not_exist_is_refused(tmp_path):
     with pytest.raises(GtfsError, match="neither a directory nor a zip file"):
         read_feed(tmp_path / "missing.zip")
+
+
+def test_shape_loses_points_on_a_straight_road_but_keeps_its_turnarounds(tmp_path):
+    latitudes = (40.70, 40.71, 40.73, 40.72, 40.74)
+    shapes = [FILES["shapes"][0], *(f"north,{lat},-111.89,{index}" for index, lat in enumerate(latitudes))]
+
+    feed = read_feed(write_feed(tmp_path, shapes=shapes))
+
+    assert [lat for lat, _ in feed.shapes["north"]] == [40.70, 40.73, 40.72, 40.74]

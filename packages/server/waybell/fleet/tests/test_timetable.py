@@ -21,7 +21,7 @@ def test_moving_a_stop_updates_the_line_of_its_route(organization):
     stop.lat = 40.65
     stop.save()
 
-    assert get_timetable(organization.id).routes[route.id].polyline[0] == [40.65, -111.89]
+    assert get_timetable(organization.id).routes[route.id].polyline[0] == (40.65, -111.89)
 
 
 def test_changing_the_time_zone_reloads_the_timetable(organization):
