@@ -84,7 +84,7 @@ class Journey:
 
     def get_sample(self, timestamp: int) -> Sample:
         """Return the position at timestamp. Outside the journey, the vehicle stands at its nearer end."""
-        index = bisect_right(self.keyframes, timestamp, key=lambda keyframe: keyframe.timestamp)
+        index = bisect_right(self.keyframes, float(timestamp), key=lambda keyframe: keyframe.timestamp)
         if index in (0, len(self.keyframes)):
             return Sample(timestamp, *self.keyframes[max(0, index - 1)].point, speed_kmh=0, heading_deg=0)
         start, end = self.keyframes[index - 1], self.keyframes[index]

@@ -70,7 +70,7 @@ def create_history(
 
 def _get_peak_departure_indexes(duty: Duty) -> set[int]:
     """Return the first departure of each peak, and as many after it as the duty has further routes."""
-    indexes = set()
+    indexes: set[int] = set()
     for peak_seconds in PEAK_SECONDS:
         first_index = ceil((peak_seconds / 60 - duty.first_departure_minutes) / duty.interval_minutes)
         indexes.update(range(first_index, first_index + len(duty.routes)))
