@@ -72,6 +72,7 @@ class TripBatch:
         self._update_estimates()
         self._save_rows()
         self._reattach_scans()
+        self._delete_unstarted_trips()
         MatcherRecord.objects.bulk_create(
             [MatcherRecord(item.vehicle_state.vehicle_id, encode_state(item.matcher.state)) for item in self.vehicles],
             update_conflicts=True,
@@ -113,9 +114,9 @@ class TripBatch:
             for item in self.vehicles
             if (trip := item.matcher.state.trip) and is_plan_outdated(trip, item.matcher.plan)
         ]
-        stops_by_trip = dict(Trip.objects.filter(id__in=[trip.id for _, trip in outdated]).values_list("id", "stops"))
+        rows = Trip.objects.only("stops").in_bulk([trip.id for _, trip in outdated])
         for item, trip in outdated:
-            replan_trip(trip, [UUID(stop[0]) for stop in stops_by_trip.get(trip.id, [])], item.matcher.plan)
+            replan_trip(trip, rows[trip.id].get_stops() if trip.id in rows else [], item.matcher.plan)
             item.adopt_trip(trip)
 
     def _update_estimates(self) -> None:
@@ -171,8 +172,10 @@ class TripBatch:
         rows = [row for item in items for row in item.rows]
         load_traces([row for row in rows if row.ended_at])
         save_rows(rows)
-        # A vehicle that waited and never set off made no trip, unless students boarded it.
-        unstarted_ids = [row.id for row in rows if row.ended_at and not row.has_departed]
+
+    def _delete_unstarted_trips(self) -> None:
+        """A vehicle that waited and never set off made no trip, unless students boarded it."""
+        unstarted_ids = [row.id for item in self.vehicles for row in item.rows if row.ended_at and not row.has_departed]
         if unstarted_ids:
             Trip.objects.filter(id__in=unstarted_ids, attendance=None).delete()
 

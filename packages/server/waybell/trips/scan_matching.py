@@ -45,8 +45,10 @@ def choose_trip(trips: Sequence[ScanTrip], timestamp: float, event: str) -> Scan
         for trip in reversed(trips):
             if trip.has_departed and 0 < timestamp - trip.end_time <= ALIGHTING_LAG_SECONDS:
                 return trip
-    for trip in trips:
-        if trip.start_time - BOARDING_LEAD_SECONDS <= timestamp < min(trip.departure_time, trip.end_time):
+    # A trip that ended without departing is the last resort.
+    for trip in sorted(trips, key=lambda item: item.end_time < item.departure_time):
+        last_time = min(trip.departure_time, trip.end_time + BOARDING_LEAD_SECONDS)
+        if trip.start_time - BOARDING_LEAD_SECONDS <= timestamp < last_time:
             return trip
     return None
 

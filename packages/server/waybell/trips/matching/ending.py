@@ -17,6 +17,8 @@ TERMINAL_DWELL_SECONDS = 120
 NEARLY_COMPLETE_FRACTION = 0.9
 # A departure is on time up to this early.
 MAX_EARLY_SECONDS = 60
+# A vehicle that returns to the first stop later than this after the planned departure has given up the run.
+MAX_RETURN_DELAY_SECONDS = 10 * 60
 # Between two fixes, a vehicle can have averaged this speed or that of either fix.
 UNOBSERVED_SPEED_KMH = 30
 
@@ -44,11 +46,14 @@ def is_nearly_complete(trip: TrackedTrip, line: RouteLine) -> bool:
     )
 
 
-def is_false_start(trip: TrackedTrip, plan: TripPlan) -> bool:
+def is_false_start(trip: TrackedTrip, plan: TripPlan, return_time: float) -> bool:
     """Return whether a trip whose vehicle is back at the first stop was only its empty drive to that stop."""
-    departure_time = trip.arrival_times[0]
-    is_early = departure_time is None or departure_time < min(plan.planned_times, default=0) - MAX_EARLY_SECONDS
-    return is_early and bool(plan.planned_times) and not trip.is_awaiting_vehicle
+    if not plan.planned_times:
+        return False
+    departure_time, planned_time = trip.arrival_times[0], plan.planned_times[0]
+    if departure_time is None:
+        return True
+    return departure_time < planned_time - MAX_EARLY_SECONDS and return_time <= planned_time + MAX_RETURN_DELAY_SECONDS
 
 
 def has_reached_end(trip: TrackedTrip, line: RouteLine, previous_fix: Fix, fix: Fix) -> bool:

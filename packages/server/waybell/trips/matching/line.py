@@ -14,8 +14,8 @@ from waybell.fleet.movement import Fix
 from waybell.fleet.plans import StopPlan
 
 METERS_PER_DEGREE = radians(EARTH_RADIUS_METERS)
-# Removes vertices that are far below the accuracy of GPS.
-SIMPLIFY_TOLERANCE_METERS = 3
+# Shorter segments add only work, and in a line from a recorded trip their bearings are noise.
+MIN_SEGMENT_METERS = 15
 # A stop can belong to any pass of the line that is at most this much farther from it than the nearest pass.
 STOP_SEARCH_MARGIN_METERS = 100
 
@@ -57,7 +57,8 @@ class RouteLine:
         self._stop_points = shapely.points(np.array(stop_coordinates))
         self._line = shapely.LineString([self._convert_coordinates(lat, lng) for lat, lng in polyline])
         if is_real:
-            self._line = shapely.LineString(self._line.simplify(SIMPLIFY_TOLERANCE_METERS).coords)
+            # shapely.simplify would remove a stretch that is driven out and back on a straight road.
+            self._line = shapely.remove_repeated_points(self._line, MIN_SEGMENT_METERS)
         vertex_pairs = [(start, end) for start, end in pairwise(self._line.coords) if start != end]
         self._segments = np.array([shapely.LineString(pair) for pair in vertex_pairs], dtype=object)
         self._tree = shapely.STRtree(self._segments)

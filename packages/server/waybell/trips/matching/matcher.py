@@ -4,6 +4,7 @@ from dataclasses import dataclass, field, replace
 from typing import NamedTuple
 
 from waybell.fleet.movement import Fix
+from waybell.trips.matching.creation import create_trip
 from waybell.trips.matching.ending import (
     PARKING_RADIUS_METERS,
     PARKING_SECONDS,
@@ -12,17 +13,16 @@ from waybell.trips.matching.ending import (
     is_false_start,
     is_nearly_complete,
 )
-from waybell.trips.matching.following import advance_to_distance, follow_route, is_moving
+from waybell.trips.matching.following import follow_route, is_moving
 from waybell.trips.matching.line import measure_meters
 from waybell.trips.matching.paths import WAITING_RADIUS_METERS
 from waybell.trips.matching.plans import RunKey, TripPlan
-from waybell.trips.matching.replanning import align_arrival_times, replan_trip
+from waybell.trips.matching.replanning import continue_on_path, is_continuation
 from waybell.trips.matching.starting import (
     RunClaim,
     Start,
     VehicleContext,
     create_completed_claim,
-    create_trip,
     find_start,
 )
 from waybell.trips.matching.state import MatcherState, TrackedTrip
@@ -86,17 +86,18 @@ class Matcher:
         if has_moved or is_review_due or self.ended_trips:
             self._search_for_trip(fix)
 
-    def abandon_trip(self) -> None:
+    def abandon_trip(self, latest_end: float = float("inf")) -> None:
         """End the current trip where the vehicle was last seen. A trip without a route ends where it parked."""
         trip, plan, last_fix = self.state.trip, self.plan, self.state.last_fix
         if trip is None:
             return
         if plan is None:
-            self._end_trip(trip, is_completed=True, ended_at=trip.progress_at)
+            is_completed, ended_at = True, trip.progress_at
         elif is_nearly_complete(trip, plan.line):
-            self._end_trip(trip, is_completed=True, ended_at=trip.matched_fix.timestamp)
+            is_completed, ended_at = True, trip.matched_fix.timestamp
         else:
-            self._end_trip(trip, is_completed=False, ended_at=(last_fix or trip.matched_fix).timestamp)
+            is_completed, ended_at = False, (last_fix or trip.matched_fix).timestamp
+        self._end_trip(trip, is_completed=is_completed, ended_at=min(ended_at, latest_end))
 
     def expire_trip(self) -> None:
         """Abandon the current trip because no fix arrived, but let buffered fixes continue it later."""
@@ -168,20 +169,19 @@ class Matcher:
                 self.state.recent_fixes = [fix]
             return
         is_under_way = trip is not None and plan is not None and trip.has_departed
-        if is_under_way:
-            min_join_meters = MIN_ROUTE_CHANGE_METERS
-        elif fix.timestamp - self.state.reporting_since <= FIRST_JOIN_SECONDS:
-            min_join_meters = MIN_FIRST_JOIN_METERS
-        else:
-            min_join_meters = MIN_JOIN_METERS
-        fixes = [*self.state.recent_fixes[:-1], fix]
-        start = find_start(replace(self.context, find_claims=self._find_claims), fixes, min_join_meters)
+        is_first_join = not is_under_way and fix.timestamp - self.state.reporting_since <= FIRST_JOIN_SECONDS
+        start = find_start(
+            replace(self.context, find_claims=self._find_claims),
+            self.state,
+            fixes=[*self.state.recent_fixes[:-1], fix],
+            min_join_meters=MIN_FIRST_JOIN_METERS if is_first_join else MIN_JOIN_METERS,
+        )
         if start is None:
             return
-        if trip is not None and plan is not None and is_under_way:
-            self._change_course(trip, plan, start)
-        else:
+        if trip is None or plan is None or not trip.has_departed:
             self._start_trip(start)
+        elif not trip.is_awaiting_vehicle:
+            self._change_course(trip, plan, start)
 
     def _find_claims(self, run_key: RunKey) -> list[RunClaim]:
         """Return the claims of trips other than the current one, including those that ended since the last save."""
@@ -194,43 +194,26 @@ class Matcher:
         ]
 
     def _change_course(self, trip: TrackedTrip, plan: TripPlan, start: Start) -> None:
-        """Handle a vehicle that has left its trip's route, and is at another place that one of its routes explains."""
-        path, fix = start.path, start.path.fixes[-1]
-        if path.is_from_first_stop and start.plan.run_key == plan.run_key and is_false_start(trip, plan):
+        """Handle a vehicle that has left its trip's route, and whose recent fixes start explains."""
+        path = start.path
+        is_restart = path.is_from_first_stop and start.plan.run_key == plan.run_key
+        if is_restart and is_false_start(trip, plan, path.fixes[0].timestamp):
             trip.has_departed = False
-            self._end_trip(trip, is_completed=False, ended_at=fix.timestamp)
+            self._end_trip(trip, is_completed=False, ended_at=path.fixes[0].timestamp)
             self._start_trip(start)
-            return
-        is_complete = is_nearly_complete(trip, plan.line)
-        is_short = path.is_waiting or path.end_meters - path.start_meters < MIN_ROUTE_CHANGE_METERS
-        if trip.is_awaiting_vehicle or (is_short and not is_complete):
-            return
-        stop_ids = [stop.id for stop in plan.route.stops]
-        shared_times = align_arrival_times(trip, stop_ids, start.plan)
-        shared_count = sum(time is not None for time in shared_times)
-        is_variant = shared_count > sum(time is not None for time in trip.arrival_times) / 2
-        is_ahead = is_variant and path.start_meters >= start.plan.line.stop_distances[len(shared_times) - 1]
-        if not is_ahead or path.is_from_first_stop:
-            self.state.last_fix = path.fixes[0]
-            self.abandon_trip()
-            self.state.last_fix = fix
+        elif is_continuation(trip, plan, start):
+            continue_on_path(trip, plan, start)
+        elif is_nearly_complete(trip, plan.line) or path.end_meters - path.start_meters >= MIN_ROUTE_CHANGE_METERS:
             self._start_trip(start)
-            return
-        if start.plan.route.id != plan.route.id:
-            replan_trip(trip, stop_ids, start.plan)
-            plan = start.plan
-        if plan.line.is_real:
-            advance_to_distance(trip, plan.line, path.fixes[0], path.start_meters, is_detour=True)
-            advance_to_distance(trip, plan.line, fix, path.end_meters, is_detour=False)
 
     def _start_trip(self, start: Start) -> None:
         current_trip, trip = self.state.trip, create_trip(start)
         if current_trip is not None and not current_trip.has_departed:
-            if not trip.has_departed and trip.plan_checksum == current_trip.plan_checksum:
+            if not trip.has_departed and trip.run_id == current_trip.run_id:
                 return
             trip.id, trip.version = current_trip.id, current_trip.version
         else:
-            self.abandon_trip()
+            self.abandon_trip(latest_end=trip.started_at)
         self.state.trip = trip
 
     def _start_routeless_trip(self, fix: Fix) -> None:

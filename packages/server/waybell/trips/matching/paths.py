@@ -56,7 +56,7 @@ def find_paths(line: RouteLine, fixes: Sequence[Fix], min_join_meters: float) ->
     if departure_fixes and not line.is_real and (path := _build_straight_departure(line, departure_fixes)):
         yield path
     for projection in line.find_projections(fix, _get_radius_meters(line)):
-        if not first_stop_meters + AT_STOP_RADIUS_METERS <= projection.distance_meters < line.stop_distances[-1]:
+        if not first_stop_meters + AT_STOP_RADIUS_METERS <= projection.distance_meters <= line.stop_distances[-1]:
             continue
         if departure_fixes and line.is_real and _is_departure(line, departure_fixes, projection):
             end_meters, offset_meters, _ = projection

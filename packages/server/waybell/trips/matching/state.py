@@ -1,11 +1,14 @@
 """What the matcher keeps between a vehicle's fixes. Times are Unix seconds.
 
-The state is stored as JSON, so a new field needs a default value.
+Each position rewrites the state, so it is stored compactly, as JSON arrays of the field values in order.
+Add a new field after the others, with a default value.
 """
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, fields
 from datetime import date
-from typing import Any
+from functools import lru_cache
+from operator import attrgetter
+from typing import Any, cast
 from uuid import UUID, uuid4
 
 import orjson
@@ -66,22 +69,37 @@ class MatcherState:
     unmatched_since: float | None = None
 
 
+_get_state_values = attrgetter(*(item.name for item in fields(MatcherState)))
+_get_trip_values = attrgetter(*(item.name for item in fields(TrackedTrip)))
+_parse_uuid = lru_cache(maxsize=100_000)(UUID)
+
+
 def encode_state(state: MatcherState) -> str:
-    return orjson.dumps(state, default=tuple).decode()
+    values = _get_state_values(state)
+    return orjson.dumps(values, default=_convert_to_tuple, option=orjson.OPT_PASSTHROUGH_DATACLASS).decode()
 
 
 def decode_state(data: str) -> MatcherState:
-    state = MatcherState(**orjson.loads(data))
-    state.last_fix = state.last_fix and Fix(*state.last_fix)
-    state.recent_fixes = [Fix(*values) for values in state.recent_fixes]
-    trip_values: Any = state.trip
-    state.trip = trip_values and _decode_trip(trip_values)
-    return state
+    last_fix, reporting_since, recent_fixes, trip, *other_values = orjson.loads(data)
+    return MatcherState(
+        last_fix and Fix(*last_fix),
+        reporting_since,
+        [Fix(*values) for values in recent_fixes],
+        trip and _decode_trip(trip),
+        *other_values,
+    )
 
 
-def _decode_trip(values: dict[str, Any]) -> TrackedTrip:
-    for name in ("id", "route_id", "run_id", "next_stop_id"):
-        values[name] = values[name] and UUID(values[name])
-    values["service_date"] = values["service_date"] and date.fromisoformat(values["service_date"])
-    values["matched_fix"] = Fix(*values["matched_fix"])
-    return TrackedTrip(**values)
+def _convert_to_tuple(value: TrackedTrip | Fix) -> tuple[object, ...]:
+    return _get_trip_values(value) if isinstance(value, TrackedTrip) else tuple(value)
+
+
+def _decode_trip(values: list[Any]) -> TrackedTrip:
+    trip: Any = TrackedTrip(*values)
+    trip.matched_fix = Fix(*trip.matched_fix)
+    trip.id = _parse_uuid(trip.id)
+    trip.route_id = trip.route_id and _parse_uuid(trip.route_id)
+    trip.run_id = trip.run_id and _parse_uuid(trip.run_id)
+    trip.next_stop_id = trip.next_stop_id and _parse_uuid(trip.next_stop_id)
+    trip.service_date = trip.service_date and date.fromisoformat(trip.service_date)
+    return cast(TrackedTrip, trip)

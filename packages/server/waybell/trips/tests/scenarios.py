@@ -33,9 +33,13 @@ def create_stop(organization, point):
     return StopFactory(organization=organization, lat=lat, lng=lng)
 
 
-def create_route(organization, stop_points=STRAIGHT_STOPS, line=None):
-    """The line passes through stop_points unless it is given. With line=[], the route has no real line."""
-    stops = {point: create_stop(organization, point) for point in dict.fromkeys(stop_points)}
+def create_route(organization, stop_points=STRAIGHT_STOPS, line=None, first_stops=()):
+    """The line passes through stop_points unless it is given. With line=[], the route has no real line.
+
+    first_stops are existing stops for the first of stop_points.
+    """
+    stops = dict(zip(stop_points, first_stops, strict=False))
+    stops |= {point: create_stop(organization, point) for point in dict.fromkeys(stop_points) if point not in stops}
     return RouteFactory(
         organization=organization,
         stops=[stops[point] for point in stop_points],

@@ -204,3 +204,20 @@ def test_starts_when_the_street_first_leads_away_from_the_second_stop_without_a_
 
     [trip] = get_trips(driver.vehicle)
     assert get_stop_states(trip) == [VISITED] * 3
+
+
+def test_follows_a_route_that_doubles_back_along_a_straight_road(organization):
+    stop_points = [(0, 0), (2000, 0), (1000, 0), (3000, 0)]
+    driver = create_driver(organization, stop_points)
+
+    driver.drive(*stop_points)
+
+    assert get_seconds_since_departure(get_trips(driver.vehicle)[0]) == pytest.approx([0, 200, 300, 500], abs=10)
+
+
+def test_ignores_a_route_whose_stops_are_all_at_one_point(organization):
+    driver = create_driver(organization, [(0, 0), (0, 0)])
+
+    driver.drive((3000, 0))
+
+    assert get_trips(driver.vehicle) == []
