@@ -8,6 +8,7 @@ CONSOLE_APPS = ["waybell.console", "unfold.apps.BasicAppConfig", "waybell.consol
 LOGIN_URL = "admin:login"
 LOGIN_REDIRECT_URL = "admin:index"
 LOGOUT_REDIRECT_URL = "admin:login"
+CSRF_FAILURE_VIEW = "waybell.console.views.errors.render_csrf_failure"
 FORMAT_MODULE_PATH = "waybell.console.formats"
 # The route page posts four fields for each stop.
 DATA_UPLOAD_MAX_NUMBER_FIELDS = 2_000

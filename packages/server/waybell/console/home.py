@@ -50,7 +50,7 @@ def _build_steps(request: HttpRequest) -> list[Step]:
     return [
         Step(
             "Add your vehicles",
-            "A name, a plate and a device ID for each. For a phone tracker, make the ID up, such as bus-12.",
+            "A name, a plate and a device ID for each. For a phone tracker, any ID will do.",
             "Import vehicles",
             reverse("admin:import", args=["vehicles"]),
             get_records(Vehicle, request).exists(),
@@ -64,7 +64,7 @@ def _build_steps(request: HttpRequest) -> list[Step]:
         ),
         Step(
             "Add your timetable",
-            "One sheet creates routes and runs, and assigns vehicles. Skip this if you have no fixed routes.",
+            "One sheet creates routes and runs, and assigns vehicles. Skip it if you have no routes.",
             "Import timetable",
             reverse("admin:import", args=["timetable"]),
             get_records(ScheduledRun, request).exists(),

@@ -7,7 +7,7 @@ from typing import Any
 import gpxpy
 import orjson
 from gpxpy.gpx import GPXException
-from shapely import LineString
+from shapely import LineString, remove_repeated_points
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
@@ -18,6 +18,8 @@ MAX_LINE_FILE_BYTES = 5 * 1024 * 1024
 MAX_LINE_POINT_COUNT = 5_000
 # About 3 m: removes the points along straight roads and keeps every turn.
 SIMPLIFY_TOLERANCE_DEGREES = 0.00003
+# About 10 m: how far the position of a standing vehicle wanders.
+JITTER_DEGREES = 0.0001
 # About 500 m: a longer gap means that the parts are separate lines, not one journey.
 MAX_PART_GAP_DEGREES = 0.005
 
@@ -46,10 +48,27 @@ def simplify_line(points: list[Point]) -> list[Point]:
         raise LineError("No line was found. It needs a track or line of at least two points, not separate markers.")
     if not all(abs(lat) <= 90 and abs(lng) <= 180 for lat, lng in points):
         raise LineError("Some points are not in degrees of latitude and longitude. Export the line as WGS 84.")
-    line = LineString(points).simplify(SIMPLIFY_TOLERANCE_DEGREES)
-    if len(line.coords) > MAX_LINE_POINT_COUNT:
+    kept_points = [points[0]]
+    for leg in _split_at_reversals(points):
+        kept_points += [(point[0], point[1]) for point in LineString(leg).simplify(SIMPLIFY_TOLERANCE_DEGREES).coords][
+            1:
+        ]
+    if len(kept_points) > MAX_LINE_POINT_COUNT:
         raise LineError(f"This line has more than {MAX_LINE_POINT_COUNT:,} turns. Export only one journey.")
-    return [(round(point[0], 6), round(point[1], 6)) for point in line.coords]
+    return [(round(lat, 6), round(lng, 6)) for lat, lng in kept_points]
+
+
+def _split_at_reversals(points: list[Point]) -> list[list[Point]]:
+    """Simplifying the whole line at once would drop a stretch that is driven out and back on the same road."""
+    spaced_points = [
+        (point[0], point[1]) for point in remove_repeated_points(LineString(points), JITTER_DEGREES).coords
+    ]
+    legs = [spaced_points[:2]]
+    for previous, current, following in zip(spaced_points, spaced_points[1:], spaced_points[2:], strict=False):
+        if sum((current[axis] - previous[axis]) * (following[axis] - current[axis]) for axis in (0, 1)) < 0:
+            legs.append([current])
+        legs[-1].append(following)
+    return legs
 
 
 def _read_gpx_parts(text: str) -> list[list[Point]]:
@@ -85,7 +104,9 @@ def _collect_geojson_lines(node: Any) -> list[list[Point]]:
             geometry = shape(node)
             lines = getattr(geometry, "geoms", [geometry])
             return [[(position[1], position[0]) for position in line.coords] for line in lines]
-    return []
+        case "Feature" | "Point" | "MultiPoint" | "Polygon" | "MultiPolygon":
+            return []
+    raise LineError(f"“{node['type']}” is not a GeoJSON type. A line's type is LineString.")
 
 
 def _join_parts(parts: list[list[Point]]) -> list[Point]:

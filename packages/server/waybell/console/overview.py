@@ -24,7 +24,7 @@ from waybell.trips.models import Trip, TripState
 MAX_LISTED_ITEM_COUNT = 5
 # A silent tracker is not listed: it is normal for a vehicle that is parked.
 TRACKER_PROBLEMS = {
-    TrackerStatus.REJECTED: ("without a usable position", "The tracker is in contact, but its positions are refused."),
+    TrackerStatus.REJECTED: ("with refused positions", "The Trackers page gives the reason."),
     TrackerStatus.NEVER_CONNECTED: ("never connected", "Check the tracker's URL and device ID."),
     TrackerStatus.NO_DEVICE_ID: ("without a device ID", "A vehicle needs one to be tracked."),
 }

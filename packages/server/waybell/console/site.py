@@ -4,7 +4,7 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
-from django.core.exceptions import ImproperlyConfigured
+from django.core.exceptions import ImproperlyConfigured, PermissionDenied
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import SimpleTemplateResponse
@@ -14,6 +14,7 @@ from django.utils.module_loading import import_string
 from unfold.sites import UnfoldAdminSite
 
 from waybell.console.scoping import get_administered_organizations, get_organization, select_posted_organization
+from waybell.console.views.errors import render_forbidden
 
 View = Callable[..., HttpResponse]
 
@@ -32,10 +33,13 @@ class ConsoleSite(UnfoldAdminSite):
     def admin_view(self, view: View, cacheable: bool = False) -> View:
         @wraps(view)
         def call_in_organization(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
-            select_posted_organization(request)
-            with timezone.override(get_organization(request).zone):
-                response = view(request, *args, **kwargs)
-                return response.render() if isinstance(response, SimpleTemplateResponse) else response
+            try:
+                select_posted_organization(request)
+                with timezone.override(get_organization(request).zone):
+                    response = view(request, *args, **kwargs)
+                    return response.render() if isinstance(response, SimpleTemplateResponse) else response
+            except PermissionDenied:
+                return render_forbidden(request)
 
         return super().admin_view(call_in_organization, cacheable)
 

@@ -9,7 +9,8 @@ from waybell.fleet.models.live import OFFLINE_THRESHOLD
 
 class TrackerStatus(models.TextChoices):
     REPORTING = "reporting", "Reporting"
-    REJECTED = "rejected", "No usable position"
+    REJECTED = "rejected", "Positions refused"
+    NO_POSITION = "no_position", "No recent position"
     SILENT = "silent", "Silent"
     NEVER_CONNECTED = "never_connected", "Never connected"
     NO_DEVICE_ID = "no_device_id", "No device ID"
@@ -22,7 +23,8 @@ def annotate_tracker_status(vehicles: QuerySet[Any], now: datetime) -> QuerySet[
         status=Case(
             When(device_id="", then=Value(TrackerStatus.NO_DEVICE_ID)),
             When(state__last_update__gte=recent_time, then=Value(TrackerStatus.REPORTING)),
-            When(state__last_contact_at__gte=recent_time, then=Value(TrackerStatus.REJECTED)),
+            When(last_rejection__rejected_at__gte=recent_time, then=Value(TrackerStatus.REJECTED)),
+            When(state__last_contact_at__gte=recent_time, then=Value(TrackerStatus.NO_POSITION)),
             When(state__last_contact_at=None, state__last_update=None, then=Value(TrackerStatus.NEVER_CONNECTED)),
             default=Value(TrackerStatus.SILENT),
         )

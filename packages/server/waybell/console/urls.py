@@ -1,10 +1,10 @@
 from django.contrib import admin
-from django.urls import include, path
+from django.urls import URLPattern, URLResolver, include, path
 from django.views.generic import RedirectView
 
 from waybell.console.views import public
 
-console_urlpatterns = [
+console_urlpatterns: list[URLPattern | URLResolver] = [
     path("invitation/<str:token>/", public.handle_invitation, name="console-invitation"),
     path("password-reset/", public.PasswordResetView.as_view(), name="console-password-reset"),
     path("password-reset/sent/", public.PasswordResetSentView.as_view(), name="console-password-reset-sent"),

@@ -11,6 +11,7 @@ from django.db import models
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.urls import reverse_lazy
+from django.utils.safestring import SafeString
 from unfold.admin import ModelAdmin, TabularInline
 
 from waybell.accounts.models import OrganizationScopedModel
@@ -31,7 +32,11 @@ def build_import_link(kind: str, title: str = "Import") -> Link:
 
 
 class ScopedRelatedFilter(admin.RelatedFieldListFilter):
-    def field_choices(self, field: Any, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.empty_value_display = SafeString("None")
+
+    def field_choices(self, field: Any, request: HttpRequest, model_admin: Any) -> list[tuple[str, Any]]:
         return [(record.pk, str(record)) for record in get_records(field.related_model, request)]
 
 
@@ -79,6 +84,7 @@ class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
     change_list_template = "console/change_list.html"
     delete_confirmation_template = "console/confirmation.html"
     delete_selected_confirmation_template = "console/confirmation.html"
+    empty_value_display = "–"
     list_per_page = 50
     list_disable_select_all = True
     show_facets = admin.ShowFacets.NEVER
@@ -110,6 +116,12 @@ class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
         if issubclass(self.model, OrganizationScopedModel):
             return [*fieldsets, (None, {"fields": [ORGANIZATION_FIELD_NAME], "classes": ["hidden"]})]
         return fieldsets
+
+    def formfield_for_choice_field(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
+        """The app hides records of a mode that the organization does not have."""
+        if db_field.name == "mode":
+            kwargs["choices"] = [(mode.value, mode.label) for mode in get_organization(request).modes]
+        return super().formfield_for_choice_field(db_field, request, **kwargs)
 
     def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
         return {"mode": get_organization(request).modes[-1], **super().get_changeform_initial_data(request)}

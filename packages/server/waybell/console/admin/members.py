@@ -5,16 +5,17 @@ from typing import Any
 from django import forms
 from django.contrib import admin, messages
 from django.core.exceptions import ValidationError
-from django.db.models import QuerySet
+from django.db import transaction
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
-from django.urls import reverse_lazy
-from unfold.decorators import display
+from django.urls import reverse, reverse_lazy
+from django.utils.html import format_html
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from waybell.accounts.models import Membership, Role, normalize_email
 from waybell.alerts.models import AlertType, EmailSubscription, get_default_email_types
 from waybell.console.admin.base import Link, ScopedModelAdmin
+from waybell.console.admin.columns import render_badge, render_link
 from waybell.console.invitations import send_invitation
 from waybell.console.models import Invitation
 from waybell.console.scoping import get_user
@@ -23,8 +24,9 @@ ROLE_HELP_TEXT = "Members use the app. Admins also use this console."
 LAST_ADMIN_MESSAGE = "This is the only admin. Make another member an admin first."
 
 
+@transaction.atomic
 def is_last_admin(membership: Membership) -> bool:
-    """Locks the admins' rows until the transaction ends, so two admins cannot remove each other at once."""
+    """Locks the admins' rows until the request's transaction ends, so two admins cannot remove each other at once."""
     admins = Membership.objects.filter(organization=membership.organization_id, role=Role.ADMIN, user__is_active=True)
     return list(admins.select_for_update(of=["self"]).order_by("id").values_list("id", flat=True)) == [membership.id]
 
@@ -73,15 +75,15 @@ class MembershipAdmin(ScopedModelAdmin):
     ordering = ["user__name"]
     actions = None
 
-    @display(description="Name", ordering="user__name")
+    @admin.display(description="Name", ordering="user__name")
     def get_name(self, membership: Membership) -> str:
         return membership.user.name if membership.user.is_active else f"{membership.user.name} (disabled)"
 
-    @display(description="E-mail", ordering="user__email")
+    @admin.display(description="E-mail", ordering="user__email")
     def get_email(self, membership: Membership) -> str:
         return membership.user.email
 
-    @display(description="Alerts by e-mail")
+    @admin.display(description="Alerts by e-mail")
     def get_email_alerts(self, membership: Membership) -> str:
         return ", ".join(AlertType(value).label for value in get_email_types(membership)) or "None"
 
@@ -124,14 +126,30 @@ class InvitationAdmin(ScopedModelAdmin):
     deletion_note = "The link in the e-mail stops working."
     form = InvitationForm
     fields = ["email", "role"]
-    list_display = ["email", "role", "renewed_at", "get_status"]
+    list_display = ["email", "role", "renewed_at", "get_status", "get_buttons"]
     list_display_links = None
     ordering = ["-renewed_at"]
-    actions = ["resend_invitations"]
+    actions = None
 
-    @display(description="Status", label={"Waiting": "info", "Expired": "warning"})
+    @admin.display(description="Status")
     def get_status(self, invitation: Invitation) -> str:
-        return "Expired" if invitation.is_expired else "Waiting"
+        return render_badge("Expired", "caution") if invitation.is_expired else render_badge("Waiting", "accent")
+
+    @admin.display(description="")
+    def get_buttons(self, invitation: Invitation) -> str:
+        """The button submits the list's own form, which holds the CSRF token."""
+        return format_html(
+            '<span class="row-buttons"><button class="text-link" name="resend" value="{}">Send again</button>{}</span>',
+            invitation.pk,
+            render_link("Withdraw", reverse("admin:console_invitation_delete", args=[invitation.pk])),
+        )
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        if "resend" not in request.POST:
+            return super().changelist_view(request, extra_context)
+        if invitation := self.get_object(request, request.POST["resend"]):
+            self._send_invitation(request, invitation)
+        return redirect(request.get_full_path())
 
     def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
@@ -140,14 +158,9 @@ class InvitationAdmin(ScopedModelAdmin):
         self._send_invitation(request, obj)
         return redirect(request.path if "_addanother" in request.POST else "admin:console_invitation_changelist")
 
-    @admin.action(description="Send again")
-    def resend_invitations(self, request: HttpRequest, invitations: QuerySet[Invitation]) -> None:
-        for invitation in invitations:
-            self._send_invitation(request, invitation)
-
     def _send_invitation(self, request: HttpRequest, invitation: Invitation) -> None:
         invitation.invited_by = get_user(request)
         if send_invitation(invitation=invitation):
             messages.success(request, f"Invitation sent to {invitation.email}.")
         else:
-            messages.error(request, f"The e-mail to {invitation.email} was not sent. Select it and choose Send again.")
+            messages.error(request, f"The e-mail to {invitation.email} was not sent. Try Send again in a moment.")

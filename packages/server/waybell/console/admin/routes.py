@@ -9,18 +9,19 @@ from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.utils.html import format_html
-from unfold.decorators import display
 
 from waybell.console.admin.base import ScopedInline, ScopedModelAdmin, build_import_link
+from waybell.console.admin.columns import build_natural_order
 from waybell.console.drawing import build_drawing
 from waybell.console.forms.coordinates import CoordinatesForm
 from waybell.console.forms.routes import RouteForm
 from waybell.console.imports.cells import format_days
-from waybell.fleet.models import Route, RouteStop, ScheduledRun, Stop
+from waybell.console.scoping import get_records
+from waybell.fleet.models import ROUTE_COLORS, Route, RouteStop, ScheduledRun, Stop
 from waybell.fleet.services import set_route_stops
 from waybell.fleet.stop_times import format_stop_time
 
-MAX_LISTED_RUN_COUNT = 8
+MAX_LISTED_RUN_COUNT = 5
 
 
 def count_route_rows(rows: QuerySet[Any]) -> QuerySet[Any]:
@@ -52,7 +53,7 @@ class StopAdmin(ScopedModelAdmin):
     search_help_text = "Name or stop ID"
     ordering = ["name"]
 
-    @display(description="Stop ID", ordering="external_id")
+    @admin.display(description="Stop ID", ordering="external_id")
     def get_stop_id(self, stop: Stop) -> str | None:
         return stop.external_id or None
 
@@ -60,6 +61,10 @@ class StopAdmin(ScopedModelAdmin):
 class RouteStopForm(forms.ModelForm[RouteStop]):
     # Dragging a row numbers all rows. A row that was added since then has no index, and belongs at the end.
     index = forms.IntegerField(required=False, min_value=0)
+
+
+class RouteStopFormSet(forms.BaseInlineFormSet[RouteStop, Route, RouteStopForm]):
+    default_error_messages = {"too_few_forms": "A route needs at least two stops."}
 
 
 class RouteStopInline(ScopedInline):
@@ -74,10 +79,7 @@ class RouteStopInline(ScopedInline):
     verbose_name_plural = "Stops, in driving order"
 
     def get_formset(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
-        error_messages = {"too_few_forms": "A route needs at least two stops."}
-        formset = super().get_formset(request, obj, validate_min=True, **kwargs)
-        formset.default_error_messages = {**formset.default_error_messages, **error_messages}
-        return formset
+        return super().get_formset(request, obj, formset=RouteStopFormSet, validate_min=True, **kwargs)
 
 
 @admin.register(Route)
@@ -88,17 +90,14 @@ class RouteAdmin(ScopedModelAdmin):
     list_links = [build_import_link("timetable", "Import timetable")]
     change_form_before_template = "console/route_summary.html"
     form = RouteForm
-    fieldsets = [
-        (None, {"fields": ["name", "short_name", "color", "mode", "scans_boarding_only"]}),
-        ("Line on the map", {"fields": ["line_source", "line_file", "line_trip"]}),
-    ]
+    fields = ["name", "short_name", "color", "mode", "scans_boarding_only", "line_source", "line_file", "line_trip"]
     conditional_fields = {"line_file": "line_source == 'file'", "line_trip": "line_source == 'trip'"}
     inlines = [RouteStopInline]
     list_display = ["get_name", "get_stop_count", "get_run_count", "get_line", "mode"]
     list_filter = ["mode"]
     search_fields = ["name", "short_name"]
     search_help_text = "Route name"
-    ordering = ["name"]
+    ordering = [build_natural_order("name")]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return (
@@ -112,22 +111,26 @@ class RouteAdmin(ScopedModelAdmin):
             )
         )
 
-    @display(description="Name", ordering="name")
+    @admin.display(description="Name", ordering=build_natural_order("name"))
     def get_name(self, route: Route) -> str:
         badge_template = '<span class="route-badge" style="background: {}">{}</span>{}'
         return format_html(badge_template, route.color, route.short_name, route.name)
 
-    @display(description="Stops", ordering="stop_count")
+    @admin.display(description="Stops", ordering="stop_count")
     def get_stop_count(self, route: Any) -> int:
         return int(route.stop_count)
 
-    @display(description="Runs", ordering="run_count")
+    @admin.display(description="Runs", ordering="run_count")
     def get_run_count(self, route: Any) -> int:
         return int(route.run_count)
 
-    @display(description="Line")
+    @admin.display(description="Line")
     def get_line(self, route: Any) -> str:
         return "Follows the roads" if route.follows_roads else "Straight between stops"
+
+    def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
+        color = ROUTE_COLORS[get_records(Route, request).count() % len(ROUTE_COLORS)]
+        return {"color": color, **super().get_changeform_initial_data(request)}
 
     def get_form(self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any) -> Any:
         form_class = super().get_form(request, obj, change, **kwargs)
@@ -146,12 +149,14 @@ class RouteAdmin(ScopedModelAdmin):
         return super().render_change_form(request, context, *args, **kwargs)
 
     def save_formset(self, request: HttpRequest, form: Any, formset: Any, change: bool) -> None:
+        route_stops = [row.instance for row in formset if row.cleaned_data and not row.cleaned_data["DELETE"]]
+        route_stops.sort(key=lambda route_stop: inf if route_stop.index is None else route_stop.index)
+        for index, route_stop in enumerate(route_stops):
+            route_stop.index = index
         # This saves nothing. It collects the changes for the history page.
         formset.save(commit=False)
         if formset.has_changed():
-            rows = [row for row in formset.cleaned_data if row and not row["DELETE"]]
-            rows.sort(key=lambda row: inf if row["index"] is None else row["index"])
-            set_route_stops(route=form.instance, stops=[row["stop"] for row in rows])
+            set_route_stops(route=form.instance, stops=[route_stop.stop for route_stop in route_stops])
 
     def response_post_save_add(self, request: HttpRequest, obj: Route) -> HttpResponse:
         """Stay on the route's page, whose drawing shows the result."""

@@ -8,7 +8,6 @@ from django.core.exceptions import ValidationError
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
-from unfold.decorators import display
 
 from waybell.console.admin.base import ScopedModelAdmin, build_import_link
 from waybell.console.forms.runs import RunForm
@@ -21,7 +20,7 @@ from waybell.fleet.models import Holiday, Route, ScheduledRun, ServiceException,
 
 def find_requested_route(request: HttpRequest) -> Route | None:
     try:
-        return get_records(Route, request).filter(pk=request.GET.get("route")).first()
+        return get_records(Route, request).filter(pk=request.GET.get("route", "")).first()
     except ValidationError:
         return None
 
@@ -47,15 +46,15 @@ class RunAdmin(ScopedModelAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return super().get_queryset(request).defer("route__polyline")
 
-    @display(description="Route", ordering="route__name")
+    @admin.display(description="Route", ordering="route__name")
     def get_route(self, run: ScheduledRun) -> str:
         return run.route.name
 
-    @display(description="Time", ordering="stop_times")
+    @admin.display(description="Time", ordering="stop_times")
     def get_times(self, run: ScheduledRun) -> str:
         return f"{format_time(run.stop_times[0] // 60 * 60)}–{format_time(run.stop_times[-1] // 60 * 60)}"
 
-    @display(description="Days")
+    @admin.display(description="Days")
     def get_days(self, run: ScheduledRun) -> str:
         return format_days(run.days) or "Listed dates"
 
@@ -107,10 +106,10 @@ class ServiceExceptionAdmin(ScopedModelAdmin):
     def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
         return {"date": timezone.localdate(), "kind": ServiceExceptionKind.DELAY}
 
-    @display(description="Change")
+    @admin.display(description="Change")
     def get_change(self, exception: ServiceException) -> str:
         return describe_service_change(exception)
 
-    @display(description="Routes")
+    @admin.display(description="Routes")
     def get_routes(self, exception: ServiceException) -> str:
         return ", ".join(route.name for route in exception.routes.all()) or "All routes"

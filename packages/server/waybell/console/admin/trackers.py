@@ -4,22 +4,30 @@ from datetime import datetime
 from typing import Any
 
 from django.contrib import admin, messages
-from django.db.models import F, QuerySet
-from django.http import HttpRequest
-from django.template.response import TemplateResponse
+from django.db.models import Case, F, QuerySet, When
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
 from django.urls import reverse, reverse_lazy
 from django.utils import timezone
 from django.utils.html import format_html
 from django.utils.timesince import timesince
-from unfold.decorators import display
 
 from waybell.console.admin.base import Link, ScopedModelAdmin
+from waybell.console.admin.columns import build_natural_order, render_badge, render_link
 from waybell.console.models import Tracker
 from waybell.console.scoping import get_records
 from waybell.console.tracker_status import TrackerStatus, annotate_tracker_status
 from waybell.console.views.operations import CreateKeyView
+from waybell.fleet.models.live import OFFLINE_THRESHOLD
 from waybell.ingest.models import IngestKey, UnknownDevice
 from waybell.ingest.services import exclude_provisioned_devices, revoke_ingest_key
+
+STATUS_TONES = {
+    TrackerStatus.REPORTING: "positive",
+    TrackerStatus.REJECTED: "critical",
+    TrackerStatus.NO_POSITION: "caution",
+    TrackerStatus.SILENT: "caution",
+}
 
 
 def format_age(moment: datetime | None) -> str:
@@ -53,10 +61,14 @@ class TrackerAdmin(ScopedModelAdmin):
     list_filter = [TrackerStatusFilter]
     search_fields = ["label", "plate", "device_id"]
     search_help_text = "Name, plate or device ID"
-    ordering = ["label"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return annotate_tracker_status(super().get_queryset(request), timezone.now())
+
+    def get_ordering(self, request: HttpRequest) -> list[Any]:
+        """Vehicles that are missing from the map come first."""
+        is_reporting = Case(When(state__last_update__gte=timezone.now() - OFFLINE_THRESHOLD, then=True), default=False)
+        return [is_reporting, build_natural_order("label")]
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
         devices = exclude_provisioned_devices(get_records(UnknownDevice, request))
@@ -65,28 +77,23 @@ class TrackerAdmin(ScopedModelAdmin):
         ]
         return super().changelist_view(request, {"unknown_devices": unknown_devices})
 
-    @display(description="Vehicle", ordering="label")
+    @admin.display(description="Vehicle", ordering=build_natural_order("label"))
     def get_vehicle(self, tracker: Tracker) -> str:
-        url = reverse("admin:fleet_vehicle_change", args=[tracker.pk])
-        return format_html('<a class="text-link" href="{}">{}</a>', url, tracker.label)
+        return render_link(tracker.label, reverse("admin:fleet_vehicle_change", args=[tracker.pk]))
 
-    @display(
-        description="Status",
-        ordering="status",
-        label={TrackerStatus.REPORTING: "success", TrackerStatus.REJECTED: "danger", TrackerStatus.SILENT: "warning"},
-    )
-    def get_status(self, tracker: Any) -> tuple[str, str]:
-        return tracker.status, TrackerStatus(tracker.status).label
+    @admin.display(description="Status", ordering="status")
+    def get_status(self, tracker: Any) -> str:
+        return render_badge(TrackerStatus(tracker.status).label, STATUS_TONES.get(tracker.status, "neutral"))
 
-    @display(description="Last contact", ordering=F("state__last_contact_at").asc(nulls_first=True))
+    @admin.display(description="Last contact", ordering=F("state__last_contact_at").asc(nulls_first=True))
     def get_last_contact(self, tracker: Tracker) -> str:
         return format_age(tracker.state.last_contact_at)
 
-    @display(description="Last position", ordering=F("state__last_update").asc(nulls_first=True))
+    @admin.display(description="Last position", ordering=F("state__last_update").asc(nulls_first=True))
     def get_last_position(self, tracker: Tracker) -> str:
         return format_age(tracker.state.last_update)
 
-    @display(description="Last problem")
+    @admin.display(description="Last problem")
     def get_problem(self, tracker: Tracker) -> str | None:
         rejection = getattr(tracker, "last_rejection", None)
         return rejection and f"{rejection.get_code_display()} ({format_age(rejection.rejected_at).lower()})"
@@ -101,57 +108,49 @@ class TrackerAdmin(ScopedModelAdmin):
 class IngestKeyAdmin(ScopedModelAdmin):
     icon = "key"
     add_label = "Create key"
-    introduction = "Trackers need a key to send positions. To revoke a key, select it and choose Revoke."
+    delete_label = "Revoke"
+    deletion_note = "Trackers that use this key are refused at once, until you give them a new one."
+    introduction = "Trackers need a key to send positions. Revoke a key when a phone is lost or a supplier leaves."
     empty_text = "One key can serve all your vehicles."
     fields = ["name", "vehicle"]
-    list_display = ["name", "get_prefix", "get_scope", "get_status", "created_at", "get_creator"]
+    list_display = ["name", "get_prefix", "get_scope", "get_status", "created_at", "get_creator", "get_revoke_link"]
     list_display_links = None
     list_select_related = ["vehicle", "created_by"]
     search_fields = ["name", "key_prefix", "vehicle__label"]
     search_help_text = "Name or vehicle"
     ordering = ["-revoked_at", "-created_at"]
-    actions = ["revoke_keys"]
+    actions = None
 
-    @display(description="Key")
+    @admin.display(description="Key")
     def get_prefix(self, key: IngestKey) -> str:
         return format_html("<code>{}…</code>", key.key_prefix)
 
-    @display(description="Works for")
+    @admin.display(description="Works for")
     def get_scope(self, key: IngestKey) -> str:
         return key.vehicle.label if key.vehicle else "All vehicles"
 
-    @display(description="Status", label={"Active": "success"})
+    @admin.display(description="Status")
     def get_status(self, key: IngestKey) -> str:
-        return "Revoked" if key.revoked_at else "Active"
+        return render_badge("Revoked") if key.revoked_at else render_badge("Active", "positive")
 
-    @display(description="Created by")
+    @admin.display(description="Created by")
     def get_creator(self, key: IngestKey) -> str | None:
         return key.created_by.name if key.created_by else None
+
+    @admin.display(description="")
+    def get_revoke_link(self, key: IngestKey) -> str:
+        return "" if key.revoked_at else render_link("Revoke", reverse("admin:ingest_ingestkey_delete", args=[key.pk]))
 
     def add_view(self, request: HttpRequest, form_url: str = "", extra_context: Any = None) -> Any:
         return CreateKeyView.as_view()(request)
 
-    @admin.action(description="Revoke")
-    def revoke_keys(self, request: HttpRequest, keys: QuerySet[IngestKey]) -> Any:
-        if "post" not in request.POST:
-            return self.render_confirmation(request, keys)
-        for key in keys:
-            revoke_ingest_key(key=key)
-        messages.success(request, f"Revoked: {', '.join(key.name for key in keys)}.")
-        return None
+    def delete_model(self, request: HttpRequest, obj: IngestKey) -> None:
+        """The deletion page revokes the key, which stays in the list."""
+        revoke_ingest_key(key=obj)
 
-    def render_confirmation(self, request: HttpRequest, keys: QuerySet[IngestKey]) -> TemplateResponse:
-        context = {
-            **self.admin_site.each_context(request),
-            "title": "Revoke",
-            "opts": self.opts,
-            "queryset": keys,
-            "action_label": "Revoke",
-            "action_note": "Trackers with a revoked key stop sending positions at once, until you give them a new one.",
-        }
-        return TemplateResponse(request, "console/confirmation.html", context)
+    def response_delete(self, request: HttpRequest, obj_display: str, obj_id: Any) -> HttpResponse:
+        messages.success(request, f"The key “{obj_display}” is revoked.")
+        return redirect("admin:ingest_ingestkey_changelist")
 
     def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
-
-    has_delete_permission = has_change_permission

@@ -6,9 +6,9 @@ from django import forms
 from django.contrib import admin
 from django.db.models import Count, QuerySet
 from django.http import HttpRequest
-from unfold.decorators import display
 
 from waybell.console.admin.base import ScopedInline, ScopedModelAdmin, build_import_link
+from waybell.console.admin.columns import build_natural_order
 from waybell.console.forms.coordinates import CoordinatesForm
 from waybell.core.phone_numbers import normalize_phone_number
 from waybell.fleet.models import Document, Site, Vehicle
@@ -52,9 +52,9 @@ class VehicleAdmin(ScopedModelAdmin):
     list_filter = ["mode", "site"]
     search_fields = ["label", "plate", "device_id", "driver_name"]
     search_help_text = "Name, plate, device ID or driver"
-    ordering = ["label"]
+    ordering = [build_natural_order("label")]
 
-    @display(description="Name", ordering="label")
+    @admin.display(description="Name", ordering=build_natural_order("label"))
     def get_name(self, vehicle: Vehicle) -> str:
         return vehicle.label
 
@@ -80,6 +80,6 @@ class SiteAdmin(ScopedModelAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return super().get_queryset(request).annotate(vehicle_count=Count("vehicles"))
 
-    @display(description="Vehicles", ordering="vehicle_count")
+    @admin.display(description="Vehicles", ordering="vehicle_count")
     def get_vehicle_count(self, site: Any) -> int:
         return int(site.vehicle_count)

@@ -60,7 +60,7 @@ class PasswordResetRequestForm(auth_forms.PasswordResetForm):
         return [user for user in users if cache.add(f"password-reset:{user.id}", True, RESET_EMAIL_INTERVAL_SECONDS)]
 
 
-class NewPasswordForm(auth_forms.SetPasswordForm):
+class NewPasswordForm(auth_forms.SetPasswordForm):  # type: ignore[type-arg]  # Generic only in the stubs.
     new_password1 = build_new_password_field("New password", PASSWORD_HELP_TEXT)
     new_password2 = build_new_password_field("New password again")
 

@@ -23,7 +23,7 @@ MAX_FIRST_STOP_DISTANCE_METERS = 25_000
 
 class RouteForm(forms.ModelForm[Route]):
     line_source = forms.ChoiceField(
-        label="Line",
+        label="Line on the map",
         required=False,
         widget=UnfoldAdminSelectWidget,
         help_text="A line that follows the roads gives better arrival times, and turns on off-route alerts.",
@@ -99,7 +99,8 @@ class RouteForm(forms.ModelForm[Route]):
         return read_line_file(file_name=upload.name, content=upload.read(MAX_LINE_FILE_BYTES + 1))
 
     def _read_trip_line(self) -> list[Point]:
-        trip = self.trips.filter(pk=self.cleaned_data.get("line_trip") or None).first()
+        trip_id = self.cleaned_data.get("line_trip")
+        trip = self.trips.filter(pk=trip_id).first() if trip_id else None
         if trip is None:
             raise LineError("Choose a trip.")
         return simplify_line([(point[0], point[1]) for point in trip.trace])

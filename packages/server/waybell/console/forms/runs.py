@@ -57,7 +57,7 @@ class RunForm(forms.ModelForm[ScheduledRun]):
         coerce=int,
         required=False,
         initial=[1, 2, 3, 4, 5],
-        widget=UnfoldAdminCheckboxSelectMultipleWidget(attrs={"class": "day-choices"}),
+        widget=UnfoldAdminCheckboxSelectMultipleWidget,
     )
     route: Route
 

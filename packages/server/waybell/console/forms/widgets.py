@@ -6,7 +6,7 @@ from django import forms
 from django.contrib import admin
 from django.contrib.admin.widgets import AutocompleteSelect
 from django.db.models import QuerySet
-from unfold.widgets import UnfoldAdminPasswordToggleWidget, UnfoldAdminTextInputWidget
+from unfold.widgets import UnfoldAdminFileFieldWidget, UnfoldAdminPasswordToggleWidget, UnfoldAdminTextInputWidget
 
 from waybell.fleet.models import RunAssignment, Vehicle
 
@@ -32,7 +32,7 @@ def build_new_password_field(label: str, help_text: str = "") -> forms.CharField
 
 
 def build_file_field(*, accepted_extensions: str, **options: Any) -> forms.FileField:
-    widget = forms.FileInput(attrs={"accept": accepted_extensions, "class": "file-input"})
+    widget = UnfoldAdminFileFieldWidget(attrs={"accept": accepted_extensions})
     return forms.FileField(widget=widget, max_length=255, **options)
 
 

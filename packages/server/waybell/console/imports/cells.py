@@ -2,7 +2,10 @@
 
 import re
 from collections.abc import Mapping
+from contextlib import suppress
 from datetime import date
+from functools import lru_cache
+from time import strptime
 
 from waybell.console.imports.text import get_keyword, get_match_key
 
@@ -19,6 +22,7 @@ DAY_GROUPS = {
 }
 UNAMBIGUOUS_DAY_LETTERS = {"m": 1, "w": 3, "f": 5}
 MAX_SERVICE_HOUR = 47
+DATE_FORMATS = ("%Y %m %d", "%d %m %Y", "%m %d %Y", "%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y")
 
 TIME_PATTERN = re.compile(
     r"(?P<hour>\d{1,2})(?:[:h](?P<minute>\d\d)(?::(?P<second>\d\d))?|\.(?P<dotted_minute>\d\d))?"
@@ -117,11 +121,18 @@ def format_days(days: list[int]) -> str:
     return ", ".join(names)
 
 
+# Most rows repeat the same few dates, and strptime caches fewer formats than DATE_FORMATS has.
+@lru_cache
 def parse_date(text: str) -> date:
-    try:
-        return date.fromisoformat(text)
-    except ValueError as error:
-        raise ValueError(f"Write “{text}” year first, like 2027-08-23, so day and month cannot be mixed up.") from error
+    """Read any spelling that has only one meaning, such as 2027/09/01, 1 Sep 2027 or 8/23/2027."""
+    dates = set()
+    for date_format in DATE_FORMATS:
+        with suppress(ValueError):
+            dates.add(date(*strptime(" ".join(re.findall(r"\w+", text)), date_format)[:3]))
+    if len(dates) != 1:
+        problem = "could have the day or the month first" if dates else "is not a date"
+        raise ValueError(f"“{text}” {problem}. Write it year first, like 2027-08-23.")
+    return dates.pop()
 
 
 def parse_choice(text: str, labels_by_value: Mapping[str, str]) -> str:

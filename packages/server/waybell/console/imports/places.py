@@ -33,6 +33,8 @@ class PlaceResource(RecordResource):
         self.located_rows: list[tuple[int, Any]] = []
 
     def before_save_instance(self, instance: Any, row: dict[str, str], **kwargs: Any) -> None:
+        if (instance.lat is None) != (instance.lng is None):
+            raise ValidationError({"lng" if instance.lng is None else "lat": "Fill in both coordinates, or neither."})
         if instance.lat == instance.lng == 0:
             raise ValidationError({"lat": "0, 0 is in the Atlantic Ocean. Enter the real coordinates."})
         if instance.lat is not None:

@@ -60,7 +60,7 @@ class RecordResource(ModelResource):
 
     @classmethod
     def get_columns(cls) -> list[Column]:
-        return [field.column for field in cls.fields.values()]
+        return [cls.fields[name].column for name in cls._meta.fields]
 
     @classmethod
     def import_rows(cls, organization: Organization, rows: list[Row]) -> ImportReport:
@@ -107,8 +107,6 @@ class RecordResource(ModelResource):
         errors = import_validation_errors or {}
         try:
             instance.clean_fields(exclude={"organization", "site", *errors})
-            if not errors:
-                instance.clean()
         except ValidationError as error:
             errors = error.update_error_dict(errors)
         if errors:

@@ -84,16 +84,18 @@ def _read_csv(content: bytes, columns: Sequence[Column]) -> Table:
         ) from error
     headers = {delimiter: _find_header(_split_csv(text, delimiter), columns) for delimiter in CSV_DELIMITERS}
     delimiter = min(headers, key=lambda delimiter: len(headers[delimiter].missing_names))
-    return _build_table(_split_csv(text, delimiter), headers[delimiter], columns)
+    return _build_table(_split_csv(text, delimiter, is_strict=True), headers[delimiter], columns)
 
 
-def _split_csv(text: str, delimiter: str) -> Iterator[list[str]]:
-    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+def _split_csv(text: str, delimiter: str, *, is_strict: bool = False) -> Iterator[list[str]]:
+    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=is_strict)
+    row_count = 0
     try:
         for cells in reader:
+            row_count += 1
             yield [clean_text(cell) for cell in cells]
     except csv.Error as error:
-        raise SpreadsheetError(f"A quotation mark above line {reader.line_num} is never closed.") from error
+        raise SpreadsheetError(f"Row {row_count + 1} has a misplaced or unclosed quotation mark.") from error
 
 
 def _read_xlsx(content: bytes, columns: Sequence[Column], sheet_name: str) -> Table:
@@ -190,7 +192,8 @@ def _build_table(cell_rows: Iterable[list[str]], header: Header, columns: Sequen
     rows: list[Row] = []
     for number, cells in islice(enumerate(cell_rows, start=1), header.row_number, None):
         values = {name: cells[index] if index < len(cells) else "" for name, index in column_indexes.items()}
-        if not any(values.values()) or cells == header.cells:
+        # Printed sheets have ruled lines, and repeat the header on each page.
+        if not any(map(str.isalnum, "".join(values.values()))) or cells == header.cells:
             continue
         if len(rows) == MAX_ROW_COUNT:
             raise SpreadsheetError(f"This file has more than {MAX_ROW_COUNT:,} rows. Split it into several files.")

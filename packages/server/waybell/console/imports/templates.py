@@ -23,7 +23,7 @@ def build_xlsx_template(importer: Importer) -> bytes:
     for column_number, cells in enumerate(sheet.iter_cols(), start=1):
         dimensions = sheet.column_dimensions[get_column_letter(column_number)]
         dimensions.width = COLUMN_WIDTH
-        dimensions.number_format = TEXT_NUMBER_FORMAT  # type: ignore[attr-defined]
+        dimensions.number_format = TEXT_NUMBER_FORMAT
         cells[0].font = Font(bold=True)
         for cell in cells:
             cell.number_format = TEXT_NUMBER_FORMAT

@@ -41,7 +41,8 @@ def get_record_url(record, action="change"):
 
 
 def get_text(response):
-    return " ".join(unescape(strip_tags(response.content.decode().partition("<body")[2])).split())
+    """Return the page's text, with one space in place of each tag."""
+    return " ".join(unescape(strip_tags(response.content.decode().replace("<", " <"))).split())
 
 
 def read_form_values(response):

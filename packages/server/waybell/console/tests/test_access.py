@@ -145,3 +145,13 @@ def test_admin_changes_own_password(console, admin):
 
     admin.refresh_from_db()
     assert admin.check_password(NEW_PASSWORD)
+
+
+def test_form_without_its_csrf_token_is_refused_in_words(admin):
+    client = Client(enforce_csrf_checks=True)
+    client.force_login(admin)
+
+    response = client.post(get_url("fleet_site_add"), {"name": "Yard"})
+
+    assert response.status_code == 403
+    assert "This form has expired" in get_text(response)

@@ -66,6 +66,14 @@ def test_longitude_that_is_not_a_decimal_number_is_refused(text):
         cells.parse_longitude(text)
 
 
-def test_date_that_does_not_start_with_the_year_is_refused():
+@pytest.mark.parametrize(
+    "text", ["2027-08-23", "2027/8/23", "8/23/2027", "23.08.2027", "23 Aug 2027", "August 23, 2027"]
+)
+def test_date_with_one_meaning_is_read(text):
+    assert cells.parse_date(text).isoformat() == "2027-08-23"
+
+
+@pytest.mark.parametrize("text", ["01/02/2027", "8/23/27", "46631", "Aug 23"])
+def test_ambiguous_date_is_refused(text):
     with pytest.raises(ValueError, match="year first"):
-        cells.parse_date("01/02/2027")
+        cells.parse_date(text)

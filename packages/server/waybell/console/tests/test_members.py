@@ -132,8 +132,7 @@ def test_sending_again_renews_an_expired_invitation(console, client, organizatio
     renewed_at = timezone.now() - timedelta(days=8)
     invitation = Invitation.objects.create(organization=organization, email="a@example.org", renewed_at=renewed_at)
 
-    data = {"action": "resend_invitations", "_selected_action": invitation.pk}
-    console.post(get_url("console_invitation_changelist"), data)
+    console.post(get_url("console_invitation_changelist"), {"resend": invitation.pk})
 
     assert client.get(find_link(mailoutbox[0])).status_code == 200
 

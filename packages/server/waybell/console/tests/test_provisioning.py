@@ -65,6 +65,28 @@ def test_device_id_of_another_organization_can_be_used(console):
     assert Vehicle.objects.filter(device_id="bus-1").count() == 2
 
 
+def test_vehicles_are_listed_in_numeric_order(console, organization):
+    for label in ("Bus 11", "Bus 2", "Van 1"):
+        VehicleFactory(organization=organization, label=label)
+
+    vehicles = console.get(get_url("fleet_vehicle_changelist")).context["cl"].result_list
+
+    assert [vehicle.label for vehicle in vehicles] == ["Bus 2", "Bus 11", "Van 1"]
+
+
+def test_mode_that_the_organization_lacks_is_refused(console, organization):
+    organization.has_fleet_mode = False
+    organization.save()
+
+    submit_form(console, get_url("fleet_vehicle_add"), {**NEW_VEHICLE, "mode": "fleet"})
+
+    assert not Vehicle.objects.exists()
+
+
+def test_empty_list_says_what_to_do(console):
+    assert "No vehicles yet Import your vehicles" in get_text(console.get(get_url("fleet_vehicle_changelist")))
+
+
 def test_stop_form_reads_decimal_commas(console):
     submit_form(console, get_url("fleet_stop_add"), {"name": "Oak", "lat": "40,76", "lng": "-111,89"})
 

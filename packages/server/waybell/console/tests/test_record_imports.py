@@ -131,6 +131,10 @@ def test_stops_with_the_same_name_are_told_apart_by_id(organization):
     assert dict(Stop.objects.values_list("external_id", "lat")) == {"N": 40.76, "S": 40.74}
 
 
+def test_site_with_half_a_location_is_refused(organization):
+    assert list_locations(import_csv(organization, "sites", "Site,Lat,Lng\nYard,40.76,").errors) == [(2, "Longitude")]
+
+
 def test_impossible_latitude_is_reported_as_swapped(organization):
     (error,) = import_csv(organization, "stops", "Stop,Lat,Lng\nOak,-111.89,40.76").errors
 

@@ -77,6 +77,7 @@ def test_line_that_returns_on_the_same_road_keeps_its_turning_points():
         ({"type": "MultiLineString", "coordinates": [[[0, 0], [1, 1]], [[5, 5], [6, 6]]]}, "do not join up"),
         ({"type": "LineString", "coordinates": [[424000, 4512000], [424100, 4512100]]}, "not in degrees"),
         ({"type": "LineString", "coordinates": "none"}, "not a GeoJSON line"),
+        ({**GEOJSON_LINE, "type": "linestring"}, "“linestring” is not a GeoJSON type"),
         ([1, 2], "not a GeoJSON line"),
     ],
 )

@@ -6,6 +6,7 @@ import pytest
 from waybell.console.tests.pages import get_text, get_url, submit_form
 from waybell.fleet.tests.factories import RouteFactory, ScheduledRunFactory, VehicleFactory
 from waybell.fleet.timetable import get_timetable
+from waybell.trips.tests import scenarios
 
 TODAY = date(2027, 1, 11)
 TOMORROW = date(2027, 1, 12)
@@ -83,3 +84,13 @@ def test_spare_without_a_device_id_is_refused(console, organization, vehicle):
 
 def test_vehicle_without_work_is_refused(console, vehicle, spare):
     assert "no more runs today" in get_text(hand_over(console, vehicle, spare))
+
+
+def test_spare_takes_over_a_trip_that_is_past_its_planned_end(console, organization, vehicle, spare):
+    run = scenarios.create_run(scenarios.create_route(organization), "11:50", vehicle=vehicle)
+    scenarios.Driver(vehicle, scenarios.get_time("11:57")).drive((1500, 0))
+
+    hand_over(console, vehicle, spare)
+
+    assert [trip.run for trip in scenarios.get_trips(spare)] == [run]
+    assert get_vehicle_id(run) == spare.id

@@ -25,6 +25,7 @@ def read_rows(content, file_name="stops.csv"):
         pytest.param("Stop\tStop ID\nCafé Oak\t007", id="tabs"),
         pytest.param("STOP_ID , name (required)\n007, Café Oak ", id="other header spelling and order"),
         pytest.param("Stops, 2027\n\nStop,Stop ID\n,\nCafé Oak,007\n \n", id="title and blank rows"),
+        pytest.param("Stop,Stop ID\n---,---\nCafé Oak,007\nStop,Stop ID", id="ruled line and repeated header"),
         pytest.param("Stop,Stop ID,Notes,\nCafe\u0301\u00a0Oak,007,new,", id="extra columns and pasted text"),
     ],
 )

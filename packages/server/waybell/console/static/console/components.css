@@ -22,6 +22,9 @@
   flex-wrap: wrap;
   gap: 8px;
 }
+.button-row > span {
+  margin-left: 4px;
+}
 .introduction {
   line-height: 1.55;
   margin-bottom: 20px;
@@ -33,8 +36,14 @@
 .no-wrap {
   white-space: nowrap;
 }
-.text-link {
+.row-buttons {
+  display: flex;
+  gap: 20px;
+}
+.text-link,
+#result_list tbody th a {
   color: var(--accent);
+  cursor: pointer;
   font-weight: 500;
 }
 .text-link:hover {
@@ -97,7 +106,6 @@
   margin-top: 4px;
 }
 .panel.is-flush {
-  align-self: start;
   overflow: hidden;
   padding: 0;
 }
@@ -140,6 +148,7 @@
   font-size: 12px;
   font-weight: 600;
   padding: 3px 8px;
+  white-space: nowrap;
 }
 .icon-tile.icon-tile {
   --tint: var(--accent-tint);
@@ -163,18 +172,23 @@
   --tone: var(--accent);
 }
 .icon-tile.is-positive,
+.badge.is-positive,
 .badge.is-new {
   --tint: var(--positive-tint);
   --tone: var(--positive);
 }
 .icon-tile.is-caution,
+.badge.is-caution,
 .notice.is-caution {
   --tint: var(--caution-tint);
   --tone: var(--caution);
 }
+.badge.is-critical,
 .notice.is-critical {
   --tint: var(--critical-tint);
   --tone: var(--critical);
+}
+form > .notice {
   margin-bottom: 16px;
 }
 
@@ -206,6 +220,9 @@
 .console-table {
   margin-top: 8px;
   width: 100%;
+}
+.console-table:first-child {
+  margin-top: -8px;
 }
 .console-table th {
   color: var(--text-secondary);
@@ -267,23 +284,6 @@
 .field-error {
   color: var(--critical);
   font-weight: 500;
-}
-.file-input {
-  background: var(--surface-muted);
-  border: 1px dashed var(--color-base-400);
-  border-radius: 12px;
-  cursor: pointer;
-  padding: 20px;
-  width: 100%;
-}
-.file-input::file-selector-button {
-  background: var(--surface);
-  border: 1px solid var(--separator);
-  border-radius: 10px;
-  color: var(--text-primary);
-  font-weight: 500;
-  margin-right: 12px;
-  padding: 8px 14px;
 }
 .color-input {
   cursor: pointer;

@@ -97,6 +97,10 @@ code {
   width: 264px;
   z-index: 50;
 }
+.account-menu {
+  padding: 0 4px;
+}
+.account-menu > :is(a, button),
 .organization-menu button {
   align-items: center;
   border-radius: 8px;
@@ -107,8 +111,9 @@ code {
   text-align: left;
   width: 100%;
 }
+.account-menu > :hover,
 .organization-menu button:hover {
-  background: var(--surface-muted);
+  background: var(--separator);
 }
 .organization-menu button[aria-current] {
   color: var(--accent);
@@ -155,4 +160,18 @@ input[type='date'],
 input[type='time'],
 input[type='number'] {
   max-width: 200px;
+}
+
+/* unfold's own choices here have too little contrast with Waybell's colours. */
+#changelist-actions > div {
+  background: var(--color-primary-600);
+}
+.dark .text-primary-600 {
+  color: var(--accent);
+}
+input:is([type='checkbox'], [type='radio']):not(:checked) {
+  border-color: var(--color-base-400);
+}
+.dark input:is([type='checkbox'], [type='radio']):not(:checked) {
+  border-color: var(--color-base-500);
 }

@@ -130,6 +130,13 @@
   stroke-linecap: round;
   stroke-linejoin: round;
 }
+.dark .drawing :is(.drawing-line, circle) {
+  stroke: color-mix(in oklab, var(--line-color), white 30%);
+}
+.drawing-label {
+  fill: var(--text-primary);
+  font-size: 12px;
+}
 .drawing-casing {
   stroke: var(--surface);
   stroke-width: 9;
@@ -162,6 +169,30 @@
   stroke-width: 1.5;
 }
 
+#route_stops-data {
+  counter-reset: stop;
+}
+/* The same numbers as in the drawing. */
+#route_stops-data td.field-stop {
+  padding-left: 36px;
+  position: relative;
+}
+#route_stops-data td.field-stop::before {
+  content: counter(stop);
+  counter-increment: stop;
+  font-weight: 600;
+  left: 0;
+  position: absolute;
+  text-align: right;
+  top: 21px;
+  width: 28px;
+}
+
+#id_days {
+  flex-flow: row wrap;
+  gap: 8px 20px;
+  padding-top: 9px;
+}
 .stop-times li {
   align-items: center;
   display: grid;

@@ -8,6 +8,7 @@
         <circle r="10"/><text class="drawing-number" dy="3.5">{{ forloop.revcounter }}</text>
       {% else %}
         <circle r="4"/>
+        {% if drawing.markers|length <= 8 %}<text class="drawing-label" x="10" dy="4">{{ marker.name }}</text>{% endif %}
       {% endif %}
     </g>
   {% endfor %}

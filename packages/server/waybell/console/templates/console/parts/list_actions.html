@@ -1,5 +1,5 @@
 <div class="button-row">
-  {% for link in page_admin.list_links %}
+  {% for link in cl.model_admin.list_links %}
     <a class="console-button{% if not has_add_permission %} is-primary{% endif %}" href="{{ link.url }}">
       <span class="material-symbols-outlined" aria-hidden="true">{{ link.icon }}</span> {{ link.title }}
     </a>
