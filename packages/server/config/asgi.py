@@ -1,3 +1,4 @@
+import gc
 import os
 
 from django.core.asgi import get_asgi_application
@@ -28,3 +29,8 @@ application = ProtocolTypeRouter(
         "websocket": URLRouter(websocket_urlpatterns),
     }
 )
+
+# With the default threshold of 700, a batch or a long list triggers several collections of all objects, which took
+# a fifth of the CPU time of ingest. Freezing keeps the objects of start-up out of the collections that remain.
+gc.set_threshold(50_000)
+gc.freeze()

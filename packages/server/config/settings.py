@@ -86,6 +86,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
+    # The delay between attempts doubles until this many seconds have passed, and the next request then starts anew.
+    "reconnect_timeout": 5,
 }
 POSITION_RETENTION = timedelta(days=env.int("POSITION_RETENTION_DAYS", default=30))
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"

@@ -10,7 +10,8 @@ from typing import Any, Literal
 from uuid import UUID
 
 import uvloop
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from django.db import transaction
 from redis import RedisError
 
@@ -73,7 +74,9 @@ def _send_to_group(group_name: str, message: dict[str, str]) -> None:
 
 
 async def _send_before_deadline(group_name: str, message: dict[str, str], deadline: float) -> None:
-    send_message = partial(get_channel_layer().group_send, group_name, {**message, "group": group_name})
+    send_message = partial(
+        channel_layers[DEFAULT_CHANNEL_LAYER].group_send, group_name, {**message, "group": group_name}
+    )
     try:
         async with asyncio.timeout(deadline - time.monotonic()):
             try:

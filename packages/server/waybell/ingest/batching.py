@@ -59,7 +59,7 @@ class Batcher(Generic[Item, Result]):
     async def submit(self, items: Sequence[Item]) -> Sequence[Result]:
         if self._pending_count + len(items) > self._max_pending_count:
             raise QueueFullError(f"{self._pending_count} items are already waiting.")
-        results = asyncio.get_running_loop().create_future()
+        results: asyncio.Future[Sequence[Result]] = asyncio.get_running_loop().create_future()
         self._submissions.append(_Submission(items, results))
         self._pending_count += len(items)
         if self._pending_count >= self._full_batch_count:

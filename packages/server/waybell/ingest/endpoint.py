@@ -1,9 +1,9 @@
 """What the ingest views share: error responses, key authentication, rate limits and batching."""
 
 import time
-from collections.abc import Awaitable, Callable, Hashable, Sequence
+from collections.abc import Callable, Coroutine, Hashable, Sequence
 from functools import wraps
-from typing import Concatenate, ParamSpec
+from typing import Any, Concatenate, ParamSpec
 
 from django.db import OperationalError
 from django.http import HttpRequest, HttpResponse
@@ -24,7 +24,7 @@ from waybell.ingest.reports import PositionReport
 from waybell.ingest.services import find_active_keys
 
 Parameters = ParamSpec("Parameters")
-AsyncView = Callable[Concatenate[HttpRequest, Parameters], Awaitable[HttpResponse]]
+AsyncView = Callable[Concatenate[HttpRequest, Parameters], Coroutine[Any, Any, HttpResponse]]
 
 RETRY_AFTER_SECONDS = 5
 key_rate_limiter = RateLimiter(max_count=60_000, window_seconds=60)

@@ -24,7 +24,7 @@ class IngestKeyAuthentication(BaseAuthentication):
     pass
 
 
-class IngestKeyScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
+class IngestKeyScheme(OpenApiAuthenticationExtension):
     target_class = IngestKeyAuthentication
     name = "ingestKey"
 

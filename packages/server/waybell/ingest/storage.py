@@ -26,7 +26,7 @@ def lock_states(reports: Iterable[PositionReport]) -> dict[DeviceKey, VehicleSta
         device_ids_by_organization[report.organization_id].add(report.device_id)
     condition = Q(pk__in=[])
     for organization_id, device_ids in device_ids_by_organization.items():
-        condition |= Q(vehicle__organization_id=organization_id, vehicle__device_id__in=device_ids)
+        condition |= Q(vehicle__organization_id=organization_id, vehicle__device_id__any=device_ids)
     states = (
         VehicleState.objects.filter(condition)
         # Repeats the condition of the partial index on device_id, so that PostgreSQL can use it.

@@ -6,7 +6,8 @@ from collections.abc import AsyncIterator, Iterable, Mapping
 from contextlib import asynccontextmanager
 from typing import NamedTuple
 
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from redis import RedisError
 
 from waybell.core.event_loops import cache_per_event_loop
@@ -37,7 +38,7 @@ class Hub:
     """Connected while it has subscribers. When Redis is lost, each one gets a last message of type redis.lost."""
 
     def __init__(self) -> None:
-        self._layer = get_channel_layer()
+        self._layer = channel_layers[DEFAULT_CHANNEL_LAYER]
         self._lock = asyncio.Lock()
         self._subscribers_by_group: dict[str, set[Subscriber]] = {}
         self._channel_name = ""

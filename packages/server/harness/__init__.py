@@ -1,0 +1,1 @@
+"""Runs the whole server on private PostgreSQL and Redis instances, for the fault tests and the benchmark."""
