@@ -11,6 +11,9 @@ import { previewPhotoPicker } from './previewPhotoPicker';
 import { previewStorage, previewTokenStore } from './previewStorage';
 import { createPreviewPushGateway } from './scriptedPushGateway';
 
+const uses24HourClock = !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
+  .hour12;
+
 const platform: Platform = {
   config: { serverUrl: __SERVER_URL__, appVersion: __APP_VERSION__ },
   map: previewMap,
@@ -21,8 +24,7 @@ const platform: Platform = {
   photoPicker: previewPhotoPicker,
   notifications: previewNotifications,
   createPushGateway: createPreviewPushGateway,
-  uses24HourClock: () =>
-    !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
+  uses24HourClock: () => uses24HourClock,
 };
 
 const rootElement = document.getElementById('root');

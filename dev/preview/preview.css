@@ -43,3 +43,23 @@ body {
     box-shadow: 0 12px 48px rgb(0 0 0 / 22%);
   }
 }
+
+/* react-native-web ignores thumbColor on a switch that is on. This draws it as a phone does. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+  & > div:first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  & > div:nth-child(2) {
+    left: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: white !important;
+  }
+  &:has(> :checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}

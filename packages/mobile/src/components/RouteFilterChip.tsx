@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { Chip } from './Chip';
 import { OptionSheet } from './OptionSheet';
@@ -13,7 +13,11 @@ interface RouteFilterChipProps {
   isFloating?: boolean;
 }
 
-export function RouteFilterChip({ routeId, onChange, isFloating }: RouteFilterChipProps) {
+export const RouteFilterChip = memo(function RouteFilterChip({
+  routeId,
+  onChange,
+  isFloating,
+}: RouteFilterChipProps) {
   const routes = useRoutes().data ?? [];
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const selectedRoute = routes.find(route => route.id === routeId);
@@ -47,4 +51,4 @@ export function RouteFilterChip({ routeId, onChange, isFloating }: RouteFilterCh
       />
     </>
   );
-}
+});

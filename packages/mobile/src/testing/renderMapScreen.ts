@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { layOutMap } from './layOutMap';
+import { sortByScreenPosition } from './listRows';
 import { flushRequests, renderApp, type RenderAppOptions } from './renderApp';
 
 /** Starts the app, and lays out the Map screen's map so that its markers mount. */
@@ -13,7 +14,6 @@ export async function renderMapScreen(options: RenderAppOptions) {
 
 /** Returns the labels of the listed buses, from the top. */
 export function getListedLabels(): string[] {
-  return within(screen.getByTestId('vehicle-list'))
-    .queryAllByText(/^Bus \d+$/)
-    .map(label => label.props.children);
+  const labels = within(screen.getByTestId('vehicle-list')).queryAllByText(/^Bus \d+$/);
+  return sortByScreenPosition(labels).map(label => label.props.children);
 }

@@ -9,6 +9,7 @@ import { useLineColor } from './useLineColor';
 const LINE_STYLES = {
   normal: { width: 3.5, opacity: 1 },
   strong: { width: 5, opacity: 1 },
+  thin: { width: 1.5, opacity: 0.7 },
   faded: { width: 3.5, opacity: 0.28 },
 };
 

@@ -20,9 +20,11 @@ import { LocationBanner } from './controls/LocationBanner';
 import { MapHeader } from './controls/MapHeader';
 import { getOverviewCoordinates } from './fleet/overview';
 import { useFleetSampler } from './fleet/useFleetSampler';
+import { useSosVehicleIds } from './fleet/useSosVehicleIds';
 import { RouteLayer } from './layers/RouteLayer';
 import { VehicleLayer } from './layers/VehicleLayer';
 import { SheetContent } from './sheet/SheetContent';
+import { VehicleDetailsProvider } from './sheet/VehicleDetailsProvider';
 import { useMapCamera } from './useMapCamera';
 import { SHEET_INDEXES, useMapLayout } from './useMapLayout';
 import { useMapState } from './useMapState';
@@ -40,7 +42,8 @@ export function FleetMap({ height }: FleetMapProps) {
   const { vehicles } = useOrganizationScope();
   const vehiclesQuery = useVehicles(summarizeVehicles);
   const { count: vehicleCount, hasPositions = false } = vehiclesQuery.data ?? {};
-  const sampler = useFleetSampler(vehicleCount);
+  const sosVehicleIds = useSosVehicleIds();
+  const sampler = useFleetSampler(vehicleCount, sosVehicleIds);
   const state = useMapState();
   const { filter, selectedVehicleId, selectVehicle, selectGroup, clearSelection } = state;
   const filterRoute = useRoute(filter.routeId);
@@ -109,7 +112,12 @@ export function FleetMap({ height }: FleetMapProps) {
           onPanDrag={camera.stopFollowing}
           onViewportChange={camera.storeViewport}
         >
-          <RouteLayer sampler={sampler} filter={filter} selectedVehicleId={selectedVehicleId} />
+          <RouteLayer
+            sampler={sampler}
+            mode={filter.mode}
+            filterRouteId={filter.routeId}
+            selectedVehicleId={selectedVehicleId}
+          />
           {viewport && (
             <VehicleLayer
               sampler={sampler}
@@ -126,7 +134,7 @@ export function FleetMap({ height }: FleetMapProps) {
       <View style={[styles.controls, { top: layout.controlsTop }]}>
         <MapHeader onShowAll={hasPositions ? showOverview : undefined} />
         {Boolean(vehicleCount) && (
-          <FilterChips sampler={sampler} filter={filter} onChange={state.setFilter} />
+          <FilterChips sampler={sampler} filter={filter} onChange={state.updateFilter} />
         )}
         {userLocation.isBannerVisible && <LocationBanner onDismiss={userLocation.dismissBanner} />}
       </View>
@@ -152,14 +160,16 @@ export function FleetMap({ height }: FleetMapProps) {
       >
         <QueryBoundary isCompact query={vehiclesQuery} subject={VEHICLE_NOUNS[filter.mode].plural}>
           {({ count }) => (
-            <SheetContent
-              key={filter.mode}
-              sampler={sampler}
-              state={state}
-              vehicleCount={count}
-              onSearchFocus={() => sheetRef.current?.snapToIndex(SHEET_INDEXES.raised)}
-              onVehiclePress={openVehicle}
-            />
+            <VehicleDetailsProvider sosVehicleIds={sosVehicleIds}>
+              <SheetContent
+                key={filter.mode}
+                sampler={sampler}
+                state={state}
+                vehicleCount={count}
+                onSearchFocus={() => sheetRef.current?.snapToIndex(SHEET_INDEXES.raised)}
+                onVehiclePress={openVehicle}
+              />
+            </VehicleDetailsProvider>
           )}
         </QueryBoundary>
       </Sheet>

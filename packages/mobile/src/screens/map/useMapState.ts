@@ -39,7 +39,8 @@ export function useMapState() {
 
   const actions = useMemo(
     () => ({
-      setFilter: (filter: FleetFilter) => updateState({ filter, ...NO_SELECTION }),
+      updateFilter: (change: Partial<FleetFilter>) =>
+        setState(previous => ({ filter: { ...previous.filter, ...change }, ...NO_SELECTION })),
       clearFilter: () => setState(previous => getInitialState(previous.filter.mode)),
       selectVehicle: (selectedVehicleId: string) => updateState({ selectedVehicleId }),
       selectGroup: (groupVehicleIds: readonly string[]) =>

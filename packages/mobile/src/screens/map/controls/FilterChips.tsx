@@ -15,7 +15,7 @@ const STATUSES: VehicleStatus[] = ['moving', 'idle', 'offline'];
 interface FilterChipsProps {
   sampler: FleetSampler;
   filter: FleetFilter;
-  onChange: (filter: FleetFilter) => void;
+  onChange: (change: Partial<FleetFilter>) => void;
 }
 
 export function FilterChips({ sampler, filter, onChange }: FilterChipsProps) {
@@ -25,20 +25,18 @@ export function FilterChips({ sampler, filter, onChange }: FilterChipsProps) {
     useCallback(snapshots => countByStatus(snapshots, filter), [filter]),
   );
 
+  const selectRoute = useCallback((routeId: string | null) => onChange({ routeId }), [onChange]);
+
   function toggleStatus(status: VehicleStatus) {
     const statuses = filter.statuses.includes(status)
       ? filter.statuses.filter(selectedStatus => selectedStatus !== status)
       : [...filter.statuses, status];
-    onChange({ ...filter, statuses });
+    onChange({ statuses });
   }
 
   return (
     <ChipRow>
-      <RouteFilterChip
-        isFloating
-        routeId={filter.routeId}
-        onChange={routeId => onChange({ ...filter, routeId })}
-      />
+      <RouteFilterChip isFloating routeId={filter.routeId} onChange={selectRoute} />
       {STATUSES.map(status => (
         <Chip
           key={status}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -12,7 +13,7 @@ interface HeaderScrimProps {
 }
 
 /** Fades the map under the status bar and the controls, so that both stay legible. */
-export function HeaderScrim({ height }: HeaderScrimProps) {
+export const HeaderScrim = memo(function HeaderScrim({ height }: HeaderScrimProps) {
   const { colors, isDark } = useTheme();
   const isSatellite = useSettings().settings.mapType === 'satellite';
   const isFocused = useIsScreenFocused();
@@ -35,7 +36,7 @@ export function HeaderScrim({ height }: HeaderScrimProps) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },

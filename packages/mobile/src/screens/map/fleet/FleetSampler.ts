@@ -13,9 +13,7 @@ export class FleetSampler {
   private labelRanks = new Map<string, number>();
   private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly scope: Pick<OrganizationScope, 'vehicles' | 'activeTrips'>) {
-    this.takeSample();
-  }
+  constructor(private readonly scope: Pick<OrganizationScope, 'vehicles' | 'activeTrips'>) {}
 
   getSnapshots(): readonly VehicleSnapshot[] {
     return this.snapshots;
@@ -26,14 +24,19 @@ export class FleetSampler {
     return () => this.listeners.delete(listener);
   };
 
-  readonly takeSample = (): void => {
+  takeSample(sosVehicleIds: ReadonlySet<string | null>): void {
     const { vehicles, activeTrips } = this.scope;
     const serverTimeMs = getServerTime();
     this.snapshots = this.sortByLabel(vehicles.getRecords()).map(vehicle =>
-      buildSnapshot(vehicle, activeTrips.getRecord(vehicle.id), serverTimeMs),
+      buildSnapshot({
+        vehicle,
+        trip: activeTrips.getRecord(vehicle.id),
+        hasSos: sosVehicleIds.has(vehicle.id),
+        serverTimeMs,
+      }),
     );
     this.listeners.forEach(listener => listener());
-  };
+  }
 
   /** Collation is slow on Hermes, so it runs only when a new label appears. */
   private sortByLabel(vehicles: readonly Vehicle[]): Vehicle[] {

@@ -4,7 +4,11 @@ import { getAttentionReason } from './attention';
 
 function getReason(vehicle: Partial<Vehicle>, trip?: Partial<TripSummary>) {
   const routeTrip = trip && buildTripSummary({ routeId: 'route-1', nextStopIndex: 3, ...trip });
-  return getAttentionReason(buildVehicle(vehicle), routeTrip, Date.now());
+  return getAttentionReason({
+    vehicle: buildVehicle(vehicle),
+    trip: routeTrip,
+    serverTimeMs: Date.now(),
+  });
 }
 
 function buildStoppedState(minutes: number): Partial<Vehicle> {

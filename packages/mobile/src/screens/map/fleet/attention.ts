@@ -9,7 +9,7 @@ const LONG_STOP_MS = 5 * 60 * 1000;
 const LOST_SIGNAL_RELEVANCE_MS = 24 * 60 * 60 * 1000;
 
 /** In order of urgency. */
-export const ATTENTION_REASONS = ['late', 'offline', 'stopped', 'early'] as const;
+export const ATTENTION_REASONS = ['sos', 'late', 'offline', 'stopped', 'early'] as const;
 export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
 /** A trip is already active while the vehicle waits at its first stop for the departure time. */
@@ -40,11 +40,22 @@ function hasLostSignal(vehicle: Vehicle, trip: TripSummary | undefined, serverTi
   return isUnderWay(trip) || wasLastSeenMoving;
 }
 
-export function getAttentionReason(
-  vehicle: Vehicle,
-  trip: TripSummary | undefined,
-  serverTimeMs: number,
-): AttentionReason | null {
+export interface AttentionInputs {
+  vehicle: Vehicle;
+  trip?: TripSummary;
+  hasSos?: boolean;
+  serverTimeMs: number;
+}
+
+export function getAttentionReason({
+  vehicle,
+  trip,
+  hasSos,
+  serverTimeMs,
+}: AttentionInputs): AttentionReason | null {
+  if (hasSos) {
+    return 'sos';
+  }
   if (getVehicleStatus(vehicle, serverTimeMs) === 'offline') {
     return hasLostSignal(vehicle, trip, serverTimeMs) ? 'offline' : null;
   }

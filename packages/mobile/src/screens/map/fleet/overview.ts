@@ -12,7 +12,7 @@ export function getOverviewCoordinates(
 ): Coordinate[] {
   const serverTimeMs = getServerTime();
   const positions = vehicles
-    .filter(vehicle => matchesFilter(buildSnapshot(vehicle, undefined, serverTimeMs), filter))
+    .filter(vehicle => matchesFilter(buildSnapshot({ vehicle, serverTimeMs }), filter))
     .flatMap(vehicle => getPoint(vehicle) ?? []);
   return [...positions, ...toCoordinates(filterRoute?.polyline ?? [])];
 }

@@ -1,6 +1,6 @@
 import { getVehicleStatus } from '../../../helpers/vehicleStatus';
-import type { Mode, TripSummary, Vehicle, VehicleStatus } from '../../../services/types';
-import { type AttentionReason, getAttentionReason } from './attention';
+import type { Mode, Vehicle, VehicleStatus } from '../../../services/types';
+import { type AttentionInputs, type AttentionReason, getAttentionReason } from './attention';
 
 /** A vehicle with the values that depend on the time. */
 export interface VehicleSnapshot {
@@ -17,16 +17,12 @@ export interface FleetFilter {
   statuses: readonly VehicleStatus[];
 }
 
-export function buildSnapshot(
-  vehicle: Vehicle,
-  trip: TripSummary | undefined,
-  serverTimeMs: number,
-): VehicleSnapshot {
+export function buildSnapshot(inputs: AttentionInputs): VehicleSnapshot {
   return {
-    vehicle,
-    status: getVehicleStatus(vehicle, serverTimeMs),
-    attentionReason: getAttentionReason(vehicle, trip, serverTimeMs),
-    delaySeconds: trip?.delaySeconds ?? 0,
+    vehicle: inputs.vehicle,
+    status: getVehicleStatus(inputs.vehicle, inputs.serverTimeMs),
+    attentionReason: getAttentionReason(inputs),
+    delaySeconds: inputs.trip?.delaySeconds ?? 0,
   };
 }
 

@@ -11,7 +11,10 @@ const SAMPLE_INTERVAL_MS = 1000;
 const selectNothing = () => null;
 
 /** Sample the fleet every second while the screen is focused, and at once when records load. */
-export function useFleetSampler(vehicleCount: number | undefined): FleetSampler {
+export function useFleetSampler(
+  vehicleCount: number | undefined,
+  sosVehicleIds: ReadonlySet<string | null>,
+): FleetSampler {
   const scope = useOrganizationScope();
   const isFocused = useIsScreenFocused();
   const areTripsLoaded = useActiveTrips(selectNothing).isSuccess;
@@ -21,9 +24,9 @@ export function useFleetSampler(vehicleCount: number | undefined): FleetSampler 
     if (!isFocused) {
       return undefined;
     }
-    sampler.takeSample();
-    return subscribeToTicks(SAMPLE_INTERVAL_MS, sampler.takeSample);
-  }, [areTripsLoaded, isFocused, sampler, vehicleCount]);
+    sampler.takeSample(sosVehicleIds);
+    return subscribeToTicks(SAMPLE_INTERVAL_MS, () => sampler.takeSample(sosVehicleIds));
+  }, [areTripsLoaded, isFocused, sampler, sosVehicleIds, vehicleCount]);
 
   return sampler;
 }

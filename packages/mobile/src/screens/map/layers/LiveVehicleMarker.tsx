@@ -4,13 +4,13 @@ import { VehicleMarker } from '../../../components/map/VehicleMarker';
 import { getPoint } from '../../../helpers/distance';
 import { useVehicle } from '../../../hooks/useVehicle';
 import type { VehicleStatus } from '../../../services/types';
-import { getMarkerLabel } from './buildMarkers';
 import type { LabelPlacement } from './placeLabels';
 
 interface LiveVehicleMarkerProps {
   vehicleId: string;
   status: VehicleStatus;
-  isLate: boolean;
+  label: string;
+  isLabelCritical: boolean;
   labelPlacement: LabelPlacement | null;
   isSelected: boolean;
   onPress: (vehicleId: string) => void;
@@ -20,7 +20,8 @@ interface LiveVehicleMarkerProps {
 export const LiveVehicleMarker = memo(function LiveVehicleMarker({
   vehicleId,
   status,
-  isLate,
+  label,
+  isLabelCritical,
   labelPlacement,
   isSelected,
   onPress,
@@ -36,8 +37,8 @@ export const LiveVehicleMarker = memo(function LiveVehicleMarker({
       coordinate={coordinate}
       headingDeg={vehicle.headingDeg}
       status={status}
-      label={getMarkerLabel(vehicle.label, status, isLate)}
-      isLabelCritical={isLate}
+      label={label}
+      isLabelCritical={isLabelCritical}
       labelPlacement={labelPlacement}
       accessibilityLabel={`${vehicle.label}, ${status}`}
       isSelected={isSelected}

@@ -4,42 +4,52 @@ import { RouteLine } from '../../../components/map/RouteLine';
 import { StopMarker } from '../../../components/map/StopMarker';
 import { useRoutesById } from '../../../hooks/useRoutesById';
 import { useStopsById } from '../../../hooks/useStopsById';
+import type { Mode } from '../../../services/types';
 import type { FleetSampler } from '../fleet/FleetSampler';
-import { type FleetFilter, matchesFilter, type VehicleSnapshot } from '../fleet/snapshots';
+import type { VehicleSnapshot } from '../fleet/snapshots';
 import { useFleetSelector } from '../fleet/useFleetSelector';
+
+/** More lines than this at full width would hide the streets. */
+const MAX_FULL_WIDTH_ROUTE_COUNT = 40;
 
 interface RouteLayerProps {
   sampler: FleetSampler;
-  filter: FleetFilter;
+  mode: Mode;
+  filterRouteId: string | null;
   selectedVehicleId: string | null;
 }
 
-/** The route of the selected vehicle, or else of the filter, is highlighted with its stops. */
+/**
+ * The route of the selected vehicle, or else of the filter, is highlighted with its stops. Filters
+ * remove no line, because remounting hundreds of native polylines is slow.
+ */
 function selectShownRoutes(
   snapshots: readonly VehicleSnapshot[],
-  filter: FleetFilter,
+  mode: Mode,
+  filterRouteId: string | null,
   selectedVehicleId: string | null,
 ) {
   const routeIds = new Set<string | null>();
-  let highlightedRouteId = filter.routeId;
+  let highlightedRouteId = filterRouteId;
   for (const snapshot of snapshots) {
     const { id, routeId, currentTripId } = snapshot.vehicle;
     const isActive = snapshot.status !== 'offline' || currentTripId !== null;
     if (id === selectedVehicleId) {
       highlightedRouteId = routeId ?? highlightedRouteId;
     }
-    if (isActive && matchesFilter(snapshot, filter)) {
+    if (isActive && snapshot.vehicle.mode === mode) {
       routeIds.add(routeId);
     }
   }
-  routeIds.add(filter.routeId).add(highlightedRouteId);
+  routeIds.add(highlightedRouteId);
   // Sorted, because reordering the map's children can crash Android.
   return { routeIds: [...routeIds].filter(id => id !== null).sort(), highlightedRouteId };
 }
 
 export const RouteLayer = memo(function RouteLayer({
   sampler,
-  filter,
+  mode,
+  filterRouteId,
   selectedVehicleId,
 }: RouteLayerProps) {
   const routesById = useRoutesById();
@@ -47,8 +57,8 @@ export const RouteLayer = memo(function RouteLayer({
   const { routeIds, highlightedRouteId } = useFleetSelector(
     sampler,
     useCallback(
-      snapshots => selectShownRoutes(snapshots, filter, selectedVehicleId),
-      [filter, selectedVehicleId],
+      snapshots => selectShownRoutes(snapshots, mode, filterRouteId, selectedVehicleId),
+      [filterRouteId, mode, selectedVehicleId],
     ),
   );
   const routes = routeIds.flatMap(routeId => routesById.get(routeId) ?? []);
@@ -56,7 +66,8 @@ export const RouteLayer = memo(function RouteLayer({
   // A loop visits a stop twice.
   const stopIds = [...new Set(highlightedRoute?.stopIds)].sort();
   const stops = stopIds.flatMap(stopId => stopsById.get(stopId) ?? []);
-  const otherEmphasis = highlightedRoute ? 'faded' : 'normal';
+  const networkEmphasis = routes.length > MAX_FULL_WIDTH_ROUTE_COUNT ? 'thin' : 'normal';
+  const otherEmphasis = highlightedRoute ? 'faded' : networkEmphasis;
 
   return (
     <>

@@ -49,7 +49,8 @@ export const VehicleLayer = memo(function VehicleLayer({
         key={marker.key}
         vehicleId={marker.vehicleId}
         status={marker.status}
-        isLate={marker.isLate}
+        label={marker.label}
+        isLabelCritical={marker.isLabelCritical}
         labelPlacement={marker.labelPlacement}
         isSelected={marker.vehicleId === selectedVehicleId}
         onPress={onVehiclePress}

@@ -14,7 +14,10 @@ const VIEWPORT = {
 function buildSnapshotAt(id: string, x: number, y: number, overrides: Partial<Vehicle> = {}) {
   const center = projectCoordinate(VIEWPORT.center, VIEWPORT.zoom);
   const coordinate = unprojectPoint({ x: center.x + x, y: center.y + y }, VIEWPORT.zoom);
-  return buildSnapshot(buildVehicle({ id, ...coordinate, ...overrides }), undefined, Date.now());
+  return buildSnapshot({
+    vehicle: buildVehicle({ id, ...coordinate, ...overrides }),
+    serverTimeMs: Date.now(),
+  });
 }
 
 test('keeps vehicles apart that do not overlap', () => {

@@ -1,8 +1,8 @@
 import { projectCoordinate, type Viewport } from '../../../components/map/projection';
-import { joinDetails } from '../../../helpers/wording';
 import type { VehicleStatus } from '../../../services/types';
 import type { VehicleSnapshot } from '../fleet/snapshots';
 import { clusterVehicles, type MarkerGroup } from './clusterVehicles';
+import { getMarkerLabel, isLabelCritical } from './markerLabel';
 import { type LabelPlacement, type LabelRequest, placeLabels } from './placeLabels';
 
 export interface VehicleMarkerModel {
@@ -10,7 +10,8 @@ export interface VehicleMarkerModel {
   key: string;
   vehicleId: string;
   status: VehicleStatus;
-  isLate: boolean;
+  label: string;
+  isLabelCritical: boolean;
   labelPlacement: LabelPlacement | null;
 }
 
@@ -25,31 +26,6 @@ export interface ClusterMarkerModel {
 
 export type MarkerModel = VehicleMarkerModel | ClusterMarkerModel;
 
-/** Leaves room for the state after a long name. */
-const MAX_NAME_LENGTH = 14;
-
-function shortenLabel(label: string): string {
-  const characters = [...label];
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters
-        .slice(0, MAX_NAME_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : label;
-}
-
-export function getMarkerLabel(
-  vehicleLabel: string,
-  status: VehicleStatus,
-  isLate: boolean,
-): string {
-  return joinDetails(
-    shortenLabel(vehicleLabel),
-    status === 'offline' && 'offline',
-    isLate && 'late',
-  );
-}
-
 function getSoleMember({ members }: MarkerGroup): VehicleSnapshot | undefined {
   return members.length === 1 ? members[0] : undefined;
 }
@@ -59,10 +35,10 @@ function buildLabelRequests(groups: MarkerGroup[], zoom: number, selectedId: str
   for (const group of groups) {
     const member = getSoleMember(group);
     if (member) {
-      const { id, label } = member.vehicle;
+      const { id } = member.vehicle;
       requests.push({
         id,
-        text: getMarkerLabel(label, member.status, member.attentionReason === 'late'),
+        text: getMarkerLabel(member),
         point: projectCoordinate(group.coordinate, zoom),
         isImportant:
           id === selectedId || member.status === 'offline' || member.attentionReason !== null,
@@ -109,7 +85,8 @@ export function buildMarkers(
         key: id,
         vehicleId: id,
         status: member.status,
-        isLate: member.attentionReason === 'late',
+        label: getMarkerLabel(member),
+        isLabelCritical: isLabelCritical(member),
         labelPlacement,
       };
     })

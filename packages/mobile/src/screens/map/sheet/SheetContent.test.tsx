@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Attendance } from '../../../services/types';
+import { buildAlert } from '../../../testing/alerts';
 import {
   buildRoute,
   buildTripSummary,
@@ -42,6 +43,24 @@ describe('list', () => {
 
     expect(getListedLabels()).toEqual(['Bus 3', 'Bus 2', 'Bus 1']);
   });
+
+  test.each([
+    ['open', ['Bus 2', 'Bus 1']],
+    ['resolved', ['Bus 1', 'Bus 2']],
+  ] as const)(
+    'with a late Bus 1 and an %s SOS from Bus 2, lists %j',
+    async (status, expectedLabels) => {
+      const results = [buildAlert({ type: 'sos', vehicleId: 'bus-2', status })];
+
+      await renderApp({
+        vehicles: buildBuses(1, 2),
+        trips: [buildLateTrip('bus-1', 20)],
+        handlers: { 'GET /alerts': () => ({ results, next: null }) },
+      });
+
+      expect(getListedLabels()).toEqual(expectedLabels);
+    },
+  );
 
   test('shows how late a bus is', async () => {
     await renderApp({ vehicles: buildBuses(1), trips: [buildLateTrip('bus-1', 9)] });

@@ -12,8 +12,6 @@ import { StatTile } from '../../../components/StatTile';
 import { estimateNextStop, measureCountdown } from '../../../helpers/eta';
 import { measureAge } from '../../../helpers/units';
 import { VEHICLE_NOUNS } from '../../../helpers/wording';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useRoute } from '../../../hooks/useRoute';
 import { spacing } from '../../../theme';
 import { describeProgress, getVehicleAppearance } from './describeVehicle';
 import { PanelHeader } from './PanelHeader';
@@ -29,13 +27,11 @@ interface VehicleCardProps {
 }
 
 export function VehicleCard({ vehicleId, onTrack, onClose }: VehicleCardProps) {
-  const formatters = useFormatters();
   const state = useVehicleState(vehicleId, CLOCK_INTERVAL_MS);
-  const route = useRoute(state?.vehicle.routeId);
   if (!state) {
     return null;
   }
-  const { vehicle, serverTimeMs } = state;
+  const { vehicle, route, serverTimeMs, formatters } = state;
   const { icon, badge, isOffline } = getVehicleAppearance(state);
   const arrival = estimateNextStop(state)?.arrival;
   const ageMs = vehicle.lastUpdate === null ? null : serverTimeMs - Date.parse(vehicle.lastUpdate);
@@ -60,7 +56,7 @@ export function VehicleCard({ vehicleId, onTrack, onClose }: VehicleCardProps) {
         <View style={styles.status}>
           <Badge label={badge.label} tone={badge.tone} />
           <AppText variant="footnote" color="textSecondary" numberOfLines={2} style={styles.fill}>
-            {describeProgress(state, formatters)}
+            {describeProgress(state)}
           </AppText>
         </View>
         <StatRow>

@@ -1,7 +1,7 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { FleetSampler } from '../fleet/FleetSampler';
@@ -13,6 +13,9 @@ import { VehicleListRow } from './VehicleListRow';
 
 /** Otherwise a vehicle that starts to need attention would be inserted above the visible rows. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** Two rows. Each keystroke of a search re-renders every drawn row. */
+const DRAW_DISTANCE_POINTS = 130;
 
 const getItemKey = (item: ListItem) => (typeof item === 'string' ? item : item.title);
 const getItemType = (item: ListItem) => typeof item;
@@ -31,7 +34,7 @@ export const VehicleList = memo(function VehicleList({
   renderHeader,
   onVehiclePress,
 }: VehicleListProps) {
-  const { isFrozen, touchHandlers, scrollHandlers } = useTouchFreeze();
+  const { isFrozen, freeze, scheduleUnfreeze } = useTouchFreeze();
   const items = useFleetSelector(sampler, selectItems, isFrozen);
   const SheetScrollView = useBottomSheetScrollableCreator();
   const listRef = useRef<FlashListRef<ListItem>>(null);
@@ -51,7 +54,13 @@ export const VehicleList = memo(function VehicleList({
   );
 
   return (
-    <View testID="vehicle-list" style={styles.list} {...touchHandlers}>
+    <View
+      testID="vehicle-list"
+      style={styles.list}
+      onTouchStart={freeze}
+      onTouchEnd={scheduleUnfreeze}
+      onTouchCancel={scheduleUnfreeze}
+    >
       <FlashList
         ref={listRef}
         data={items}
@@ -59,11 +68,16 @@ export const VehicleList = memo(function VehicleList({
         keyExtractor={getItemKey}
         getItemType={getItemType}
         ListHeaderComponent={<>{renderHeader?.(items.length === 0)}</>}
+        drawDistance={DRAW_DISTANCE_POINTS}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         renderScrollComponent={SheetScrollView}
-        {...scrollHandlers}
+        // A native scroll cancels the touch, and reports the finger through these.
+        onScrollBeginDrag={() => {
+          Keyboard.dismiss();
+          freeze();
+        }}
+        onScrollEndDrag={scheduleUnfreeze}
       />
     </View>
   );

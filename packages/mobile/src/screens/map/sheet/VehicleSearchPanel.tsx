@@ -1,6 +1,6 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,7 +10,8 @@ import { useRoutesById } from '../../../hooks/useRoutesById';
 import { spacing } from '../../../theme';
 import type { FleetSampler } from '../fleet/FleetSampler';
 import { type FleetFilter, matchesFilter, type VehicleSnapshot } from '../fleet/snapshots';
-import { buildListItems, buildSection, searchSnapshots } from './buildListItems';
+import { buildListItems, buildSection } from './buildListItems';
+import { createVehicleSearch } from './createVehicleSearch';
 import { StudentSearchResult } from './StudentSearchResult';
 import { VehicleList } from './VehicleList';
 
@@ -39,7 +40,8 @@ export function VehicleSearchPanel({
   onVehiclePress,
 }: VehicleSearchPanelProps) {
   const routesById = useRoutesById();
-  const searchText = useDeferredValue(typedText.trim());
+  const searchVehicles = useMemo(() => createVehicleSearch(routesById), [routesById]);
+  const searchText = typedText.trim();
   const { mode } = filter;
   const nouns = VEHICLE_NOUNS[mode];
   const placeholder = `Search ${formatVehicleCount(vehicleCount, mode)}`;
@@ -51,10 +53,10 @@ export function VehicleSearchPanel({
         return buildListItems(snapshots.filter(snapshot => matchesFilter(snapshot, filter)));
       }
       const snapshotsOfMode = snapshots.filter(({ vehicle }) => vehicle.mode === filter.mode);
-      const matches = searchSnapshots(snapshotsOfMode, searchText, routesById);
+      const matches = searchVehicles(snapshotsOfMode, searchText);
       return buildSection(nouns.pluralTitle, matches);
     },
-    [filter, nouns, routesById, searchText],
+    [filter, nouns, searchText, searchVehicles],
   );
 
   const renderHeader = useCallback(
@@ -113,5 +115,5 @@ export function VehicleSearchPanel({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen },
+  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
 });

@@ -1,35 +1,8 @@
-import { createSearchMatcher, normalizeSearchText } from '../../../helpers/search';
-import type { Route } from '../../../services/types';
 import { ATTENTION_REASONS } from '../fleet/attention';
 import type { VehicleSnapshot } from '../fleet/snapshots';
 
 /** A vehicle id or a section header. */
 export type ListItem = string | { title: string; count: number };
-
-/** Search labels, plates, drivers and route names. Label matches come first. */
-export function searchSnapshots(
-  snapshots: readonly VehicleSnapshot[],
-  searchText: string,
-  routesById: ReadonlyMap<string, Route>,
-): readonly VehicleSnapshot[] {
-  if (searchText.trim() === '') {
-    return snapshots;
-  }
-  const isMatch = createSearchMatcher(searchText);
-  const labelMatches: VehicleSnapshot[] = [];
-  const otherMatches: VehicleSnapshot[] = [];
-  for (const snapshot of snapshots) {
-    const { label, plate, driverName, routeId } = snapshot.vehicle;
-    const routeName = routeId && routesById.get(routeId)?.name;
-    const fields = [plate, plate.replace(/[\s-]/g, ''), driverName, routeName];
-    if (isMatch(normalizeSearchText(label))) {
-      labelMatches.push(snapshot);
-    } else if (fields.some(field => field && isMatch(normalizeSearchText(field)))) {
-      otherMatches.push(snapshot);
-    }
-  }
-  return [...labelMatches, ...otherMatches];
-}
 
 function compareUrgency(first: VehicleSnapshot, second: VehicleSnapshot): number {
   const getReasonRank = ({ attentionReason }: VehicleSnapshot) =>

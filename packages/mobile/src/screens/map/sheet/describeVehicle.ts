@@ -1,4 +1,5 @@
 // The wording of a vehicle's state, shared by its list row and its card.
+import Siren from 'lucide-react-native/icons/siren';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { VEHICLE_ICONS } from '../../../components/vehicleIcons';
@@ -7,20 +8,28 @@ import { getPunctuality } from '../../../helpers/punctuality';
 import { formatDuration, formatMeasurement } from '../../../helpers/units';
 import { getVehicleStatus, VEHICLE_STATUS_STYLES } from '../../../helpers/vehicleStatus';
 import type { Formatters } from '../../../hooks/useFormatters';
-import type { Stop, TripSummary, Vehicle } from '../../../services/types';
+import type { Route, Stop, TripSummary, Vehicle } from '../../../services/types';
 import type { Tone } from '../../../theme';
 import { getAttentionReason, getLongStopMs } from '../fleet/attention';
 
 export interface VehicleState {
   vehicle: Vehicle;
   trip: TripSummary | undefined;
+  route: Route | undefined;
   nextStop: Stop | undefined;
+  hasSos: boolean;
   serverTimeMs: number;
+  formatters: Formatters;
 }
 
-function getBadge({ vehicle, trip, serverTimeMs }: VehicleState): { label: string; tone: Tone } {
+function getBadge(state: VehicleState): { label: string; tone: Tone } {
+  const { vehicle, trip, serverTimeMs } = state;
   const status = getVehicleStatus(vehicle, serverTimeMs);
-  if (getAttentionReason(vehicle, trip, serverTimeMs) === 'stopped') {
+  const attentionReason = getAttentionReason(state);
+  if (attentionReason === 'sos') {
+    return { label: 'SOS', tone: 'critical' };
+  }
+  if (attentionReason === 'stopped') {
     return { label: 'Stopped', tone: 'caution' };
   }
   if (status !== 'offline' && typeof trip?.delaySeconds === 'number') {
@@ -31,8 +40,8 @@ function getBadge({ vehicle, trip, serverTimeMs }: VehicleState): { label: strin
 }
 
 /** Return a lower-case phrase for a vehicle that is silent or standing, such as "stopped for 6 min". */
-function describeInactivity(state: VehicleState, formatters: Formatters): string | null {
-  const { vehicle, trip, serverTimeMs } = state;
+function describeInactivity(state: VehicleState): string | null {
+  const { vehicle, trip, serverTimeMs, formatters } = state;
   if (vehicle.lastUpdate === null) {
     return 'no position yet';
   }
@@ -50,30 +59,30 @@ function describeInactivity(state: VehicleState, formatters: Formatters): string
 }
 
 /** Return the phrase that follows the route name in a list row. */
-export function describeActivity(state: VehicleState, formatters: Formatters): string {
-  const inactivity = describeInactivity(state, formatters);
+export function describeActivity(state: VehicleState): string {
+  const inactivity = describeInactivity(state);
   const arrival = estimateNextStop(state)?.arrival;
   if (inactivity !== null || !arrival) {
-    return inactivity ?? formatters.formatSpeed(state.vehicle.speedKmh);
+    return inactivity ?? state.formatters.formatSpeed(state.vehicle.speedKmh);
   }
   const countdown = measureCountdown(arrival.remainingSeconds);
   return countdown.unit ? `ETA\u00A0${formatMeasurement(countdown)}` : 'arriving';
 }
 
 /** Return the line beside the badge on the card. */
-export function describeProgress(state: VehicleState, formatters: Formatters): string {
-  const inactivity = describeInactivity(state, formatters);
+export function describeProgress(state: VehicleState): string {
+  const inactivity = describeInactivity(state);
   if (inactivity !== null) {
     return inactivity.charAt(0).toUpperCase() + inactivity.slice(1);
   }
   const estimate = estimateNextStop(state);
   return estimate && state.nextStop
-    ? `${formatters.formatDistance(estimate.distanceMeters)} to ${state.nextStop.name}`
+    ? `${state.formatters.formatDistance(estimate.distanceMeters)} to ${state.nextStop.name}`
     : (state.vehicle.driverName ?? '');
 }
 
 export function getVehicleAppearance(state: VehicleState) {
   const isOffline = getVehicleStatus(state.vehicle, state.serverTimeMs) === 'offline';
-  const icon = isOffline ? WifiOff : VEHICLE_ICONS[state.vehicle.mode];
-  return { isOffline, icon, badge: getBadge(state) };
+  const statusIcon = isOffline ? WifiOff : VEHICLE_ICONS[state.vehicle.mode];
+  return { isOffline, icon: state.hasSos ? Siren : statusIcon, badge: getBadge(state) };
 }

@@ -7,22 +7,16 @@ const FREEZE_AFTER_TOUCH_MS = 3000;
 export function useTouchFreeze() {
   const frozenUntilMsRef = useRef(0);
 
-  return useMemo(() => {
-    const freeze = () => {
-      frozenUntilMsRef.current = Infinity;
-    };
-    const scheduleUnfreeze = () => {
-      frozenUntilMsRef.current = Date.now() + FREEZE_AFTER_TOUCH_MS;
-    };
-    return {
+  return useMemo(
+    () => ({
       isFrozen: () => Date.now() < frozenUntilMsRef.current,
-      touchHandlers: {
-        onTouchStart: freeze,
-        onTouchEnd: scheduleUnfreeze,
-        onTouchCancel: scheduleUnfreeze,
+      freeze: () => {
+        frozenUntilMsRef.current = Infinity;
       },
-      // A native scroll cancels the touch, and reports the finger through these.
-      scrollHandlers: { onScrollBeginDrag: freeze, onScrollEndDrag: scheduleUnfreeze },
-    };
-  }, []);
+      scheduleUnfreeze: () => {
+        frozenUntilMsRef.current = Date.now() + FREEZE_AFTER_TOUCH_MS;
+      },
+    }),
+    [],
+  );
 }
