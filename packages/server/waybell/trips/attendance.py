@@ -99,7 +99,9 @@ def _attach_scans(scans: Sequence[Attendance], states: Mapping[UUID, MatcherStat
             stop = trip.stops[index] if trip and index is not None else None
             scan.stop_id, scan.stop_name = (stop.id, stop.name) if stop else (None, "")
 
-    stop_ids = set(Stop.objects.filter(id__in={scan.stop_id for scan in scans}).values_list("id", flat=True))
+    stop_ids = set(
+        Stop.objects.filter(id__in={scan.stop_id for scan in scans if scan.stop_id}).values_list("id", flat=True)
+    )
     for scan in scans:
         if scan.stop_id not in stop_ids:
             scan.stop_id = None

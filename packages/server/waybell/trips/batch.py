@@ -17,7 +17,7 @@ from waybell.trips.claims import RunClaims
 from waybell.trips.eta import estimate_segment_seconds, get_segment_key, update_estimates
 from waybell.trips.learning import SegmentSample, extract_samples, load_histories, save_samples
 from waybell.trips.matching.matcher import Matcher
-from waybell.trips.matching.plans import PERIOD_SECONDS, RunKey, get_catalog
+from waybell.trips.matching.plans import PERIOD_SECONDS, PlanCatalog, RunKey, get_catalog
 from waybell.trips.matching.replanning import is_plan_outdated, replan_trip
 from waybell.trips.matching.starting import VehicleContext
 from waybell.trips.matching.state import MatcherState, TrackedTrip, decode_state, encode_state
@@ -47,7 +47,7 @@ class BatchVehicle:
     def get_row_key(self) -> tuple[object, ...] | None:
         """Return a value that changes whenever the active trip's row must be rewritten."""
         trip = self.matcher.active_trip
-        return trip and (trip.id, trip.run_id, trip.plan_checksum, trip.has_departed)
+        return (trip.id, trip.run_id, trip.plan_checksum, trip.has_departed) if trip else None
 
     def get_first_new_stop_index(self, trip_id: UUID) -> int:
         return self.stored_stop_indexes.get(trip_id, 0)
@@ -63,7 +63,7 @@ class TripBatch:
     def __init__(self, vehicle_states: Sequence[VehicleState]) -> None:
         self.claims = RunClaims(self._find_candidate_run_keys)
         self._timetables = get_timetables({state.organization_id for state in vehicle_states})
-        records = MatcherRecord.objects.filter(vehicle_id__in=[state.vehicle_id for state in vehicle_states])
+        records = MatcherRecord.objects.filter(vehicle_id__any=[state.vehicle_id for state in vehicle_states])
         data_by_vehicle = dict(records.values_list("vehicle_id", "data"))
         self.vehicles = [self._create_vehicle(state, data_by_vehicle.get(state.vehicle_id)) for state in vehicle_states]
         self._replan_outdated_trips()
@@ -74,7 +74,10 @@ class TripBatch:
         self._reattach_scans()
         self._delete_unstarted_trips()
         MatcherRecord.objects.bulk_create(
-            [MatcherRecord(item.vehicle_state.vehicle_id, encode_state(item.matcher.state)) for item in self.vehicles],
+            [
+                MatcherRecord(vehicle_id=item.vehicle_state.vehicle_id, data=encode_state(item.matcher.state))
+                for item in self.vehicles
+            ],
             update_conflicts=True,
             unique_fields=["vehicle"],
             update_fields=["data"],
@@ -99,13 +102,17 @@ class TripBatch:
         return item
 
     def _find_candidate_run_keys(self) -> set[RunKey]:
-        route_periods = set()
+        route_periods: set[tuple[PlanCatalog, UUID, int]] = set()
         for item in self.vehicles:
             catalog = item.matcher.context.catalog
             for period in {int(fix.timestamp // PERIOD_SECONDS) for fix in item.fixes}:
                 route_ids = catalog.get_route_ids(item.vehicle_state.vehicle_id, period * PERIOD_SECONDS)
                 route_periods.update((catalog, route_id, period) for route_id in route_ids)
-        plans = (plan for catalog, *key in route_periods for plan in catalog.find_scheduled_plans(*key))
+        plans = (
+            plan
+            for catalog, route_id, period in route_periods
+            for plan in catalog.find_scheduled_plans(route_id, period)
+        )
         return {plan.run_key for plan in plans if plan.run_key}
 
     def _replan_outdated_trips(self) -> None:

@@ -30,14 +30,15 @@ class RunClaims:
 
     def add_trips(self, matcher: Matcher) -> None:
         """Replace the stored claims of the matcher's trips by their present ones."""
+        vehicle_id = matcher.context.vehicle_id
         for trip, plan, is_completed, _ in matcher.ended_trips:
             self._ignored_trip_ids.add(trip.id)
             if is_completed and plan and plan.run_key:
-                self._unsaved[plan.run_key].append(create_completed_claim(trip))
+                self._unsaved[plan.run_key].append(create_completed_claim(vehicle_id, trip))
         if active_trip := matcher.active_trip:
             self._ignored_trip_ids.add(active_trip.id)
             if active_trip.run_id and active_trip.service_date:
-                claim = RunClaim(active_trip.id, active_trip.has_departed, is_completed=False)
+                claim = RunClaim(active_trip.id, vehicle_id, active_trip.has_departed, is_completed=False)
                 self._unsaved[active_trip.run_id, active_trip.service_date].append(claim)
 
 
@@ -46,10 +47,10 @@ def _load_claims(run_keys: Collection[RunKey]) -> dict[RunKey, list[RunClaim]]:
         run_id__in={run_id for run_id, _ in run_keys},
         service_date__in={service_date for _, service_date in run_keys},
         state__in=[TripState.ACTIVE, TripState.COMPLETED],
-    ).values_list("run_id", "service_date", "id", "has_departed", "state", "arrival_times__0")
+    ).values_list("run_id", "service_date", "id", "vehicle_id", "has_departed", "state", "arrival_times__0")
     claims: dict[RunKey, list[RunClaim]] = defaultdict(list)
-    for run_id, service_date, trip_id, has_departed, state, departure_time in rows:
+    for run_id, service_date, trip_id, vehicle_id, has_departed, state, departure_time in rows:
         if run_id and service_date:
             is_completed = state == TripState.COMPLETED and departure_time is not None
-            claims[run_id, service_date].append(RunClaim(trip_id, has_departed, is_completed))
+            claims[run_id, service_date].append(RunClaim(trip_id, vehicle_id, has_departed, is_completed))
     return claims

@@ -65,7 +65,11 @@ def update_estimates(trip: TrackedTrip, plan: TripPlan | None, last_fix: Fix) ->
     trip.next_stop_id = plan.route.stops[trip.next_stop_index].id
     trip.delay_seconds = compute_delay_seconds(trip, plan, last_fix.timestamp)
     travel_seconds = _compute_seconds_to_next_stop(trip, plan)
-    trip.eta_next_stop = None if travel_seconds is None else _compute_arrival_time(trip, plan, last_fix, travel_seconds)
+    trip.eta_next_stop = (
+        None
+        if travel_seconds is None
+        else _compute_arrival_time(trip, plan, last_fix, trip.next_stop_index, travel_seconds)
+    )
 
 
 def estimate_arrivals(
@@ -75,14 +79,17 @@ def estimate_arrivals(
     travel_seconds = _compute_seconds_to_next_stop(trip, plan)
     if travel_seconds is None or trip.next_stop_index == len(plan.route.stops):
         return {}
-    arrival_times = {trip.next_stop_index: _compute_arrival_time(trip, plan, last_fix, travel_seconds)}
+    arrival_times = {
+        trip.next_stop_index: _compute_arrival_time(trip, plan, last_fix, trip.next_stop_index, travel_seconds)
+    }
     for index in range(trip.next_stop_index + 1, len(plan.route.stops)):
         samples = histories.get(get_segment_key(plan, index), ())
         segment_seconds = estimate_segment_seconds(plan, index, samples, last_fix.timestamp)
         if segment_seconds is None:
             break
         travel_seconds += segment_seconds
-        arrival_times[index] = _compute_arrival_time(trip, plan, last_fix, travel_seconds)
+        arrival_time = _compute_arrival_time(trip, plan, last_fix, index, travel_seconds)
+        arrival_times[index] = max(arrival_time, arrival_times[index - 1])
     return arrival_times
 
 
@@ -106,12 +113,20 @@ def _compute_seconds_to_next_stop(trip: TrackedTrip, plan: TripPlan) -> float | 
     return (1 - _compute_segment_fraction(trip, plan)) * trip.segment_seconds
 
 
-def _compute_arrival_time(trip: TrackedTrip, plan: TripPlan, last_fix: Fix, travel_seconds: float) -> int:
+def _compute_arrival_time(
+    trip: TrackedTrip, plan: TripPlan, last_fix: Fix, stop_index: int, travel_seconds: float
+) -> int:
+    """travel_seconds is the expected time to stop_index from where the vehicle last matched the route."""
     start_time = last_fix.timestamp
     if not trip.has_departed:
         start_time = max([start_time, *plan.planned_times[:1]])
     elif trip.is_awaiting_vehicle:
         start_time += measure_meters(last_fix, trip.matched_fix) / APPROACH_METERS_PER_SECOND
+    elif trip.matched_fix != last_fix:
+        stop = plan.route.stops[stop_index]
+        meters_before = measure_meters(trip.matched_fix, stop)
+        # On a detour, the part of the straight distance that has been covered counts as driven.
+        travel_seconds *= min(1, measure_meters(last_fix, stop) / meters_before) if meters_before else 1
     lateness = max(-1, min(1, (trip.delay_seconds or 0) / FULL_RECOVERY_DELAY_SECONDS))
     travel_seconds *= 1 - RECOVERY_FRACTION * lateness
     lead_seconds = min(LEAD_FRACTION * travel_seconds, MAX_LEAD_SECONDS)

@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+from django.db.models import Max
+
 from waybell.core.changes import publish_changes
 from waybell.trips.batch import BatchVehicle
 from waybell.trips.matching.ending import ABANDON_SECONDS, PARKING_SECONDS, is_overdue
@@ -35,7 +37,7 @@ def rematch_trips(*, organization_id: UUID, vehicle_id: UUID, now: datetime) -> 
             first_end = late_time - timedelta(seconds=ABANDON_SECONDS)
             rows = list(trips.exclude(ended_at__lt=first_end).defer("trace").order_by("started_at"))
             start = min([late_time, *(row.started_at for row in rows)]) - timedelta(seconds=PARKING_SECONDS)
-            start = max([start, *trips.filter(ended_at__range=(start, first_end)).values_list("ended_at", flat=True)])
+            start = trips.filter(ended_at__range=(start, first_end)).aggregate(end=Max("ended_at"))["end"] or start
             item.fixes = load_fixes([TimeRange(vehicle_id, start, None)])[vehicle_id]
 
             batch.claims.ignore_trips(row.id for row in rows)

@@ -23,7 +23,7 @@ def apply_active_trip(row: Trip, trip: TrackedTrip, plan: TripPlan | None) -> No
     row.route_name = plan.route.name
     row.run_name, row.service_date = plan.occurrence.run.name if plan.occurrence else "", trip.service_date
     row.stop_count = len(plan.route.stops)
-    planned_times = plan.planned_times or [None] * row.stop_count
+    planned_times: Sequence[int | None] = plan.planned_times or [None for _ in plan.route.stops]
     row.stops = [
         [str(stop.id), stop.name, stop.lat, stop.lng, planned_time]
         for stop, planned_time in zip(plan.route.stops, planned_times, strict=True)

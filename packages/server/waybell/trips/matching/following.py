@@ -96,10 +96,9 @@ def _choose_projection(trip: TrackedTrip, line: RouteLine, previous_fix: Fix, fi
     is_rejoining = trip.matched_fix != previous_fix
     is_sparse = fix.timestamp - previous_fix.timestamp >= SPARSE_INTERVAL_SECONDS
     choices = []
-    for projection in line.find_projections(fix, MATCH_RADIUS_METERS):
+    start_meters, end_meters = trip.progress_meters - MATCH_RADIUS_METERS, trip.progress_meters + reach_meters
+    for projection in line.find_projections_between(fix, MATCH_RADIUS_METERS, start_meters, end_meters):
         advance_meters = projection.distance_meters - trip.progress_meters
-        if not -MATCH_RADIUS_METERS <= advance_meters <= reach_meters:
-            continue
         heading_error_deg = compute_heading_error_deg(fix, projection)
         if (is_rejoining or trip.is_awaiting_vehicle) and advance_meters > MAX_UNCHECKED_REJOIN_METERS:
             can_be_stationary = is_sparse and not trip.is_awaiting_vehicle

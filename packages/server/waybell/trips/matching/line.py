@@ -1,5 +1,6 @@
 """The geometry of a route, in meters on a plane that touches the Earth at its first stop."""
 
+from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
 from itertools import accumulate, pairwise
 from math import atan2, cos, degrees, dist, radians
@@ -54,7 +55,7 @@ class RouteLine:
         self._meters_per_lng_degree = METERS_PER_DEGREE * cos(radians(stops[0].lat))
 
         stop_coordinates = [self._convert_coordinates(stop.lat, stop.lng) for stop in stops]
-        self._stop_points = shapely.points(np.array(stop_coordinates))
+        self._stop_points = np.array([shapely.Point(point) for point in stop_coordinates], dtype=object)
         self._line = shapely.LineString([self._convert_coordinates(lat, lng) for lat, lng in polyline])
         if is_real:
             # shapely.simplify would remove a stretch that is driven out and back on a straight road.
@@ -73,24 +74,17 @@ class RouteLine:
 
     def find_projections(self, location: Location, radius_meters: float) -> list[Projection]:
         """Return the nearest point of each pass of the line within radius_meters of location, in line order."""
-        point = self._create_point(location)
-        indexes = self._tree.query(point, predicate="dwithin", distance=radius_meters)
-        if not len(indexes):
-            return []
-        indexes.sort()
-        segments = self._segments[indexes]
-        offsets = shapely.distance(segments, point).tolist()
-        distances = shapely.line_locate_point(segments, point).tolist()
+        indexes = self._tree.query(self._create_point(location), predicate="dwithin", distance=radius_meters)
+        return self._project(location, radius_meters, sorted(indexes.tolist()))
 
-        projections = []
-        index_ending_at_vertex = -1
-        for index, distance, offset in zip(indexes.tolist(), distances, offsets, strict=True):
-            # A vertex is a nearest point only if it is the nearest point of both segments that meet there.
-            if distance >= self._lengths[index] - 1e-6 and index < len(self._lengths) - 1:
-                index_ending_at_vertex = index
-            elif distance > 0 or index_ending_at_vertex == index - 1:
-                projections.append(Projection(self._starts[index] + distance, offset, self._bearings[index]))
-        return projections
+    def find_projections_between(
+        self, location: Location, radius_meters: float, start_meters: float, end_meters: float
+    ) -> list[Projection]:
+        """Like find_projections, but faster, for the part of the line from start_meters to end_meters."""
+        first_index = max(0, bisect_left(self._starts, start_meters) - 1)
+        end_index = min(len(self._lengths), bisect_right(self._starts, end_meters))
+        projections = self._project(location, radius_meters, range(first_index, end_index))
+        return [item for item in projections if start_meters <= item.distance_meters <= end_meters]
 
     def measure_offset_meters(self, location: Location) -> float:
         return float(self._line.distance(self._create_point(location)))
@@ -103,6 +97,23 @@ class RouteLine:
         offsets = shapely.distance(path, self._stop_points[first_stop_index:])
         indexes = (np.flatnonzero(offsets <= radius_meters) + first_stop_index).tolist()
         return [Approach(index, interpolate_visit_time(start, self.stops[index], end)) for index in indexes]
+
+    def _project(self, location: Location, radius_meters: float, indexes: Sequence[int]) -> list[Projection]:
+        if not indexes:
+            return []
+        segments, point = self._segments.take(indexes), self._create_point(location)
+        offsets = shapely.distance(segments, point).tolist()
+        distances = shapely.line_locate_point(segments, point).tolist()
+
+        projections = []
+        index_ending_at_vertex = -1
+        for index, distance, offset in zip(indexes, distances, offsets, strict=True):
+            # A vertex is a nearest point only if it is the nearest point of both segments that meet there.
+            if distance >= self._lengths[index] - 1e-6 and index < len(self._lengths) - 1:
+                index_ending_at_vertex = index
+            elif offset <= radius_meters and (distance > 0 or index_ending_at_vertex == index - 1):
+                projections.append(Projection(self._starts[index] + distance, offset, self._bearings[index]))
+        return projections
 
     def _locate_stops(self) -> list[float]:
         """Choose one pass of the line for each stop, so that the stops are in order and as near as possible."""

@@ -136,6 +136,9 @@ class Matcher:
                 self.offsets_meters[fix.timestamp] = offset_meters
         if has_reached_end(trip, plan.line, previous_fix, fix):
             self._end_trip(trip, is_completed=True, ended_at=fix.timestamp)
+            # The next trip can begin at the last stop, but not with the fixes that led to it.
+            last_stop, arrival_time = plan.line.stops[-1], trip.arrival_times[-1] or fix.timestamp
+            self.state.recent_fixes = [fix._replace(timestamp=arrival_time, lat=last_stop.lat, lng=last_stop.lng)]
             return False
         return trip.matched_fix == fix
 
@@ -188,7 +191,7 @@ class Matcher:
         own_ids = {item.trip.id for item in self.ended_trips} | ({self.state.trip.id} if self.state.trip else set())
         claims = [claim for claim in self.context.find_claims(run_key) if claim.trip_id not in own_ids]
         return claims + [
-            create_completed_claim(item.trip)
+            create_completed_claim(self.context.vehicle_id, item.trip)
             for item in self.ended_trips
             if item.is_completed and item.plan and item.plan.run_key == run_key
         ]

@@ -16,7 +16,7 @@ from waybell.trips.matching.state import MatcherState, TrackedTrip
 MAX_EARLY_SECONDS = 10 * 60
 MAX_EARLY_DEPARTURE_SECONDS = 15 * 60
 MAX_EARLY_UNCONFIRMED_SECONDS = 3 * 60
-# The limit for a run that is not assigned to the vehicle. For its own run, it is MAX_LAG_SECONDS.
+# For taking another vehicle's run and for waiting. Otherwise a run can be as late as MAX_LAG_SECONDS.
 MAX_LATE_SECONDS = 45 * 60
 MAX_LATE_WAITING_SECONDS = 10 * 60
 MAX_ON_TIME_DELAY_SECONDS = 4 * 60
@@ -37,6 +37,7 @@ class RunClaim(NamedTuple):
     """An active or completed trip on a run."""
 
     trip_id: UUID
+    vehicle_id: UUID | None
     has_departed: bool
     # True if the trip is complete and began at the first stop. One that joined later can have been an empty drive.
     is_completed: bool
@@ -104,8 +105,8 @@ def _keep_run_order(vehicle_id: UUID, starts: Sequence[Start], reporting_since: 
     return best_start
 
 
-def create_completed_claim(trip: TrackedTrip) -> RunClaim:
-    return RunClaim(trip.id, has_departed=True, is_completed=trip.arrival_times[0] is not None)
+def create_completed_claim(vehicle_id: UUID, trip: TrackedTrip) -> RunClaim:
+    return RunClaim(trip.id, vehicle_id, has_departed=True, is_completed=trip.arrival_times[0] is not None)
 
 
 def _interpolate_planned_time(plan: TripPlan, distance_meters: float) -> float:
@@ -122,15 +123,13 @@ def _compute_run_cost(vehicle_id: UUID, plan: TripPlan, path: Path, *, is_awaite
         return None
 
     if path.is_waiting:
-        max_early_seconds, max_late_seconds = (
-            MAX_LEAD_SECONDS,
-            MAX_LATE_SECONDS if is_awaited else MAX_LATE_WAITING_SECONDS,
-        )
+        max_early_seconds = MAX_LEAD_SECONDS
+        max_late_seconds = MAX_LATE_SECONDS if is_awaited else MAX_LATE_WAITING_SECONDS
     elif not path.is_confirmed:
         max_early_seconds, max_late_seconds = MAX_EARLY_UNCONFIRMED_SECONDS, MAX_LATE_WAITING_SECONDS
     else:
         max_early_seconds = MAX_EARLY_DEPARTURE_SECONDS if path.is_from_first_stop else MAX_EARLY_SECONDS
-        max_late_seconds = MAX_LAG_SECONDS if is_own_run else MAX_LATE_SECONDS
+        max_late_seconds = MAX_LATE_SECONDS if is_other_vehicle_run else MAX_LAG_SECONDS
     delay_seconds = path.fixes[-1].timestamp - _interpolate_planned_time(plan, path.end_meters)
     if not -max_early_seconds <= delay_seconds <= max_late_seconds:
         return None
@@ -149,12 +148,12 @@ def _apply_claims(context: VehicleContext, start: Start, cost: float) -> tuple[f
     if plan.run_key is None or plan.occurrence is None:
         return cost, start
     claims = context.find_claims(plan.run_key)
-    is_completed = any(claim.is_completed for claim in claims)
-    if not claims or (plan.occurrence.vehicle_id == context.vehicle_id and not is_completed):
+    completing_vehicle_ids = {claim.vehicle_id for claim in claims if claim.is_completed}
+    if not claims or (plan.occurrence.vehicle_id == context.vehicle_id and not completing_vehicle_ids):
         return cost, start
-    if path.is_waiting or is_completed or plan.occurrence.vehicle_id is not None:
+    if path.is_waiting or context.vehicle_id in completing_vehicle_ids or plan.occurrence.vehicle_id is not None:
         return None
     if not any(claim.has_departed for claim in claims):
         return cost + CONTESTED_RUN_COST, start
-    # Another vehicle is on the run, so this one is an extra.
+    # Another vehicle has taken the run, so this one is an extra.
     return cost + UNSCHEDULED_COST, Start(context.catalog.get_plan(plan.route.id) or plan, path)

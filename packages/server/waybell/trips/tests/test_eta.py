@@ -115,3 +115,9 @@ def test_the_delay_grows_while_the_vehicle_stands(api_client, vehicle, run):
     Driver(vehicle, get_time("08:00")).drive((1500, 0)).wait(300)
 
     assert get_trip(api_client, vehicle)["delaySeconds"] == pytest.approx(300, abs=2)
+
+
+def test_the_estimate_counts_down_during_a_detour(api_client, vehicle, run):
+    driver = Driver(vehicle, get_time("08:00")).drive((1100, 0), (1100, 200), (1800, 200))
+
+    assert get_seconds_to_next_stop(api_client, driver) < 40

@@ -221,3 +221,9 @@ def test_ignores_a_route_whose_stops_are_all_at_one_point(organization):
     driver.drive((3000, 0))
 
     assert get_trips(driver.vehicle) == []
+
+
+def test_the_approach_to_the_last_stop_does_not_start_another_trip(vehicle):
+    Driver(vehicle, get_time("08:00"), interval_seconds=120).drive((3960, 0)).wait(600)
+
+    assert len(get_trips(vehicle)) == 1
