@@ -13,7 +13,8 @@ interface OrganizationLogoProps {
 export function OrganizationLogo({ name, logoText, size = 44 }: OrganizationLogoProps) {
   const styles = useStyles();
   const text = logoText.trim() || Array.from(name.trim())[0]?.toUpperCase() || '';
-  const fontSize = size * (text.length > 2 ? 0.26 : 0.38);
+  // The widest letters are about one em wide.
+  const fontSize = size * Math.min(0.38, 0.86 / text.length);
   return (
     <View
       aria-hidden
