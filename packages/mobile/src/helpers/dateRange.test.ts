@@ -34,7 +34,7 @@ test('ends the longest range no later than today', () => {
 
 test('names the year of a date in another year', () => {
   expect(formatRangeSelection({ from: '2026-12-20', to: TODAY }, TODAY)).toBe(
-    'Dec 20, 2026 – Jan 10',
+    'Dec\u00A020, 2026 – Jan\u00A010',
   );
 });
 

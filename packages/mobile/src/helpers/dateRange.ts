@@ -47,7 +47,9 @@ export function getRangeError(range: DateRange): string | null {
 /** "Jan 4", with the year if it is not that of `referenceDate`. */
 export function formatDate(date: string, referenceDate: string): string {
   const day = moment.utc(date);
-  return day.format(day.isSame(moment.utc(referenceDate), 'year') ? 'MMM D' : 'MMM D, YYYY');
+  return day.format(
+    day.isSame(moment.utc(referenceDate), 'year') ? 'MMM\u00A0D' : 'MMM\u00A0D, YYYY',
+  );
 }
 
 export function formatRangeSelection(selection: RangeSelection, today: string): string {

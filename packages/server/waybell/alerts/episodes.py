@@ -18,7 +18,9 @@ EPISODE_TIMEOUT = timedelta(minutes=30)
 
 
 def load_episodes(vehicle_ids: Sequence[UUID]) -> dict[EpisodeSlot, Episode]:
-    rows = VehicleEpisode.objects.filter(vehicle_id__in=vehicle_ids).values_list("vehicle_id", "type", *Episode._fields)
+    rows = VehicleEpisode.objects.filter(vehicle_id__any=vehicle_ids).values_list(
+        "vehicle_id", "type", *Episode._fields
+    )
     return {(row[0], row[1]): Episode._make(row[2:]) for row in rows}
 
 

@@ -31,7 +31,7 @@ export function OlderAlertsNotice({ filter, onChangeFilter }: OlderAlertsNoticeP
     <Notice
       tone="caution"
       icon={CalendarClock}
-      message={`Still open: older alerts, back to ${formatDate(oldestDate, today)}`}
+      message={`Older alerts are still open, back to ${formatDate(oldestDate, today)}.`}
       action={{ label: 'Show', onPress: showOlderAlerts }}
     />
   );

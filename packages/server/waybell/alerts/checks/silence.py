@@ -17,10 +17,13 @@ from waybell.alerts.models import Alert, AlertType
 from waybell.alerts.services import end_alerts, raise_alerts
 from waybell.fleet.models import VehicleState
 from waybell.fleet.models.live import MIN_MOVING_SPEED_KMH
+from waybell.trips.matching.ending import is_nearly_complete
+from waybell.trips.matching.plans import get_catalog
 from waybell.trips.models import Trip
 
 # Fewer silent vehicles or unstarted runs than this are reported one by one.
 MIN_OUTAGE_SIZE = 4
+FINAL_APPROACH_METERS = 1000
 
 
 class Silence(NamedTuple):
@@ -64,7 +67,7 @@ def check_silence(context: CheckContext) -> None:
 def measure_silence(context: CheckContext, timeout: timedelta) -> Silence:
     on_trip = VehicleState.objects.filter(organization_id=context.organization_id, current_trip_id__isnull=False)
     quiet_states = on_trip.filter(last_update__lt=context.now - timeout / 2)
-    quiet = build_signal_lost_drafts(list(quiet_states.select_related("vehicle")))
+    quiet = build_signal_lost_drafts(context, list(quiet_states.select_related("vehicle")))
     reported_keys = set(
         context.get_alerts(AlertType.SIGNAL_LOST)
         .filter(episode_key__in=[draft.episode_key for draft in quiet])
@@ -75,19 +78,25 @@ def measure_silence(context: CheckContext, timeout: timedelta) -> Silence:
     return Silence(on_trip.count() - len(reported_keys), quiet, lost)
 
 
-def build_signal_lost_drafts(states: Sequence[VehicleState]) -> list[Alert]:
-    trips = (
-        Trip.objects.filter(has_departed=True)
-        .only("route_id", "route_name")
-        .in_bulk([state.current_trip_id for state in states])
-    )
+def is_silence_expected(context: CheckContext, state: VehicleState, trip: Trip) -> bool:
+    """Trackers go silent when they park, and are often switched off just before the last stop."""
+    if trip.route_id is None:
+        return state.speed_kmh < MIN_MOVING_SPEED_KMH
+    tracked_trip = trip.get_tracked_trip()
+    plan = get_catalog(context.timetable).get_trip_plan(tracked_trip) if tracked_trip else None
+    if tracked_trip is None or plan is None:
+        return False
+    remaining_meters = plan.line.stop_distances[-1] - tracked_trip.progress_meters
+    return remaining_meters <= FINAL_APPROACH_METERS and is_nearly_complete(tracked_trip, plan.line)
+
+
+def build_signal_lost_drafts(context: CheckContext, states: Sequence[VehicleState]) -> list[Alert]:
+    departed_trips = Trip.objects.filter(has_departed=True).select_related("vehicle__matcher_record")
+    trips = departed_trips.defer("stops", "trace").in_bulk([state.current_trip_id for state in states])
     signal_lost_drafts = []
     for state in states:
         trip = trips.get(state.current_trip_id)
-        if trip is None or state.last_update is None:
-            continue
-        # Phone trackers stop reporting once parked, which is how a trip without a route ends.
-        if trip.route_id is None and state.speed_kmh < MIN_MOVING_SPEED_KMH:
+        if trip is None or state.last_update is None or is_silence_expected(context, state, trip):
             continue
         incident = drafts.Incident(
             state.vehicle,
