@@ -72,7 +72,7 @@ class DemoRoute:
         leg_minutes = (
             measure_path_meters(leg) / PLANNED_SPEED_METERS_PER_MINUTE + PLANNED_DWELL_MINUTES for leg in self.legs
         )
-        return [round(minutes) * 60 for minutes in accumulate(leg_minutes, initial=0.0)]
+        return list(accumulate((round(minutes) * 60 for minutes in leg_minutes), initial=0))
 
 
 @dataclass(frozen=True)

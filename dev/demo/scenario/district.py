@@ -123,7 +123,7 @@ SCHOOL_BUSES = (
         "EX 50431",
         WEST_DEPOT,
         "Ray Gallegos",
-        parking_point=Point(40.7447, -111.9125),
+        parking_point=Point(40.7735, -111.9125),
         is_offline=True,
     ),
     DemoVehicle("Bus 34", "EX 51934", WEST_DEPOT, parking_point=get_parking_point(WEST_DEPOT, 0)),

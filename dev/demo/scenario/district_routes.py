@@ -8,14 +8,15 @@ CITY_CREEK_ELEMENTARY = DemoStop("200 East & 400 South", "City Creek Elementary"
 RED_BUTTE_ACADEMY = DemoStop("1100 East & 300 South", "Red Butte Academy", "school")
 RIVERBEND_ELEMENTARY = DemoStop("600 West & 800 South", "Riverbend Elementary", "school")
 SEGO_LILY_MIDDLE = DemoStop("500 West & 1300 South", "Sego Lily Middle School", "school")
-MERIDIAN_HIGH = DemoStop("Main Street & 900 South", "Meridian High School", "school")
+MERIDIAN_HIGH = DemoStop("West Temple & 900 South", "Meridian High School", "school")
 TRANSPORTATION_CENTER = DemoStop("400 West & 1700 South", "Transportation Center", "depot")
 CENTRAL_KITCHEN = DemoStop("State Street & 2100 South", "Central Kitchen", "depot")
 DISTRICT_OFFICE = DemoStop("500 East & 200 South", "District Office", "other")
 NINTH_AND_NINTH = DemoStop("900 East & 900 South", "9th & 9th")
 BALLPARK = DemoStop("West Temple & 1300 South", "Ballpark")
 TROLLEY_SQUARE = DemoStop("700 East & 600 South", "Trolley Square")
-PIONEER_PARK = DemoStop("300 West & 400 South", "Pioneer Park")
+GILMER_PARK = DemoStop("1200 East & 900 South", "Gilmer Park")
+WASHINGTON_SQUARE = DemoStop("State Street & 500 South", "Washington Square")
 
 LIBERTY_PARK = DemoRoute(
     "Liberty Park",
@@ -42,7 +43,7 @@ SUGAR_HOUSE = DemoRoute(
         DemoStop("1100 East & Garfield Ave", "Garfield Ave"),
         DemoStop("1100 East & Harvard Ave", "Harvard Ave"),
         "1100 East & 900 South",
-        DemoStop("1200 East & 900 South", "Gilmer Park"),
+        GILMER_PARK,
         "1500 East & 900 South",
         DemoStop("1500 East & Yale Ave", "Yalecrest"),
         DemoStop("1500 East & Kensington Ave", "15th & 15th"),
@@ -64,8 +65,9 @@ CENTRAL_CITY = DemoRoute(
         TROLLEY_SQUARE,
         "700 East & 800 South",
         DemoStop("500 East & 800 South", "Chase Court"),
-        "200 East & 800 South",
-        DemoStop("200 East & 700 South", "Taufer Park"),
+        "State Street & 800 South",
+        WASHINGTON_SQUARE,
+        "State Street & 400 South",
         CITY_CREEK_ELEMENTARY,
     ),
 )
@@ -73,6 +75,7 @@ EAST_BENCH = DemoRoute(
     "East Bench",
     "9",
     (
+        NINTH_AND_NINTH,
         DemoStop("900 East & 600 South", "Gilgal Garden"),
         DemoStop("900 East & 200 South", "Lincoln Court"),
         "900 East & South Temple",
@@ -80,8 +83,9 @@ EAST_BENCH = DemoRoute(
         "1300 East & South Temple",
         DemoStop("1300 East & 400 South", "Stadium Corner"),
         DemoStop("1300 East & 700 South", "Douglas Street"),
-        "1300 East & 800 South",
-        DemoStop("1100 East & 800 South", "McClelland Trail"),
+        "1300 East & 900 South",
+        GILMER_PARK,
+        "1100 East & 900 South",
         RED_BUTTE_ACADEMY,
     ),
 )
@@ -94,7 +98,7 @@ POPLAR_GROVE = DemoRoute(
         DemoStop("900 West & 200 South", "Euclid Ave"),
         DemoStop("400 West & 200 South", "The Gateway"),
         "300 West & 200 South",
-        PIONEER_PARK,
+        DemoStop("300 West & 400 South", "Pioneer Park"),
         DemoStop("300 West & 700 South", "Granary District"),
         "300 West & 800 South",
         RIVERBEND_ELEMENTARY,
@@ -128,10 +132,10 @@ DOWNTOWN_LOOP = DemoRoute(
         DemoStop("West Temple & South Temple", "Temple Square"),
         "State Street & South Temple",
         DemoStop("State Street & 200 South", "Gallivan Plaza"),
-        DemoStop("State Street & 500 South", "Washington Square"),
+        WASHINGTON_SQUARE,
         DemoStop("State Street & Herbert Ave", "Herbert Ave"),
         "State Street & 1300 South",
-        DemoStop("Main Street & 1300 South", "Ballpark East"),
+        BALLPARK,
         MERIDIAN_HIGH,
     ),
 )
@@ -169,7 +173,7 @@ WAREHOUSE_RUN = DemoRoute(
         DISTRICT_OFFICE,
         "500 East & 900 South",
         MERIDIAN_HIGH,
-        "Main Street & 1300 South",
+        "West Temple & 1300 South",
         SEGO_LILY_MIDDLE,
     ),
     mode="fleet",

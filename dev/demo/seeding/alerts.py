@@ -7,6 +7,7 @@ from random import Random
 from dev.demo.scenario.definitions import ZONE
 from dev.demo.seeding.history import list_past_departures
 from dev.demo.seeding.organizations import SeededOrganization
+from waybell.accounts.credentials import LOCKOUT_DURATION, MAX_FAILURE_COUNT
 from waybell.accounts.models import User
 from waybell.alerts import drafts
 from waybell.alerts.models import Alert, AlertStatus, AlertType
@@ -97,9 +98,12 @@ def build_missed_run_alert(seeded: SeededOrganization, vehicle_label: str, now: 
 def build_lockout_alert(seeded: SeededOrganization, user: User, now: datetime) -> Alert:
     occurred_at = datetime.combine(now.astimezone(ZONE).date() - timedelta(days=2), time(6, 42), ZONE)
     alert = drafts.build_login_locked_draft(
-        organization_id=seeded.organization.id, user=user, occurred_at=occurred_at, failed_attempt_count=5
+        organization_id=seeded.organization.id,
+        user=user,
+        occurred_at=occurred_at,
+        failed_attempt_count=MAX_FAILURE_COUNT,
     )
-    alert.ended_at = occurred_at + timedelta(minutes=15)
+    alert.ended_at = occurred_at + LOCKOUT_DURATION
     return alert
 
 

@@ -13,7 +13,8 @@ from waybell.alerts import drafts
 from waybell.alerts.models import Alert, AlertStatus
 from waybell.fleet.models import Vehicle
 
-SPEED_LIMIT_KMH = 68
+# 40 mph.
+SPEED_LIMIT_KMH = 65
 # Two blocks.
 DETOUR_DISTANCE_METERS = 483
 

@@ -1,9 +1,10 @@
 """Loads an organization's Timetable, and caches it in the process until its version changes."""
 
 from collections import Counter, defaultdict
-from collections.abc import Collection, Iterable, Mapping, Sequence
+from collections.abc import Callable, Collection, Iterable, Mapping, Sequence
 from datetime import date, time
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 from waybell.accounts.models import Organization
@@ -86,7 +87,7 @@ def _load_route_stops(organization_id: UUID) -> dict[UUID, list[StopPlan]]:
 
 def _load_runs(organization_id: UUID, stops_by_route: Mapping[UUID, Sequence[StopPlan]]) -> dict[UUID, RunPlan]:
     # Runs with the same calendar share its sets.
-    get_shared_set = cache(frozenset)
+    get_shared_set: Callable[[tuple[Any, ...]], frozenset[Any]] = cache(frozenset)
     rows = (
         ScheduledRun.objects.filter(organization_id=organization_id)
         .order_by("stop_times", "id")
