@@ -16,7 +16,7 @@ export function ErrorState({ subject, onRetry, isOffline = false, isCompact }: E
     <EmptyState
       icon={isOffline ? WifiOff : TriangleAlert}
       tone="caution"
-      title={isOffline ? 'No connection' : `Couldn't load ${subject}`}
+      title={isOffline ? 'No connection' : `Couldn’t load ${subject}`}
       message={
         isOffline
           ? `Waybell needs a connection to load ${subject}.`

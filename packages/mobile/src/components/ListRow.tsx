@@ -1,21 +1,22 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-
-// From this font scale the trailing content moves under the title, which would otherwise be squeezed.
-const STACKED_FONT_SCALE = 1.5;
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
   leading?: ReactNode;
+  /** Moves under the title at large text sizes. */
   trailing?: ReactNode;
+  /** Keeps trailing beside the title at every text size, for an icon or a switch. */
+  isTrailingCompact?: boolean;
   onPress?: () => void;
   hasChevron?: boolean;
   hasSeparator?: boolean;
@@ -30,13 +31,14 @@ export function ListRow({
   titleColor,
   leading,
   trailing,
+  isTrailingCompact = false,
   onPress,
   hasChevron = onPress !== undefined,
   hasSeparator = true,
   label,
 }: ListRowProps) {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText() && !isTrailingCompact;
   const isCrowded = useIsNarrowWindow() && Boolean(trailing);
   const content = (
     <View style={[styles.content, hasSeparator && styles.separator]}>

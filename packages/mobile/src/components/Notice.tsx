@@ -12,6 +12,7 @@ import {
   useTheme,
   type Tone,
 } from '../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import type { Action } from './EmptyState';
 import { Icon } from './Icon';
@@ -26,9 +27,16 @@ interface NoticeProps {
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const isLargeText = useIsLargeText();
   const isWarning = tone === 'critical' || tone === 'caution';
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.notice,
+        isLargeText && styles.wrapped,
+        { backgroundColor: colors[background] },
+      ]}
+    >
       <Icon icon={icon ?? (isWarning ? TriangleAlert : Info)} size={18} color={foreground} />
       <AppText
         role={isWarning ? 'alert' : undefined}
@@ -42,7 +50,11 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
         <Pressable
           role="button"
           onPress={action.onPress}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          style={({ pressed }) => [
+            styles.action,
+            isLargeText && styles.stackedAction,
+            pressed && styles.pressed,
+          ]}
         >
           <AppText variant="label" color="accent" align="center">
             {action.label}
@@ -61,6 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.field,
   },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,
@@ -68,5 +81,6 @@ const styles = StyleSheet.create({
     maxWidth: '40%',
     justifyContent: 'center',
   },
+  stackedAction: { width: '100%', maxWidth: '100%', paddingBottom: spacing.sm },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -95,6 +95,7 @@ export function OptionSheet<Value extends string | null>({
               label={isSelected ? `${option.label}, selected` : option.label}
               leading={option.leading}
               trailing={isSelected && <Icon icon={Check} color="accent" />}
+              isTrailingCompact
               hasChevron={false}
               onPress={() => selectOption(option)}
             />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Card } from './Card';
@@ -13,6 +14,8 @@ interface SummaryCardProps {
 
 /** The card above a stop line that names its run. */
 export function SummaryCard({ title, subtitle, status }: SummaryCardProps) {
+  const isLargeText = useIsLargeText();
+  const badge = status && <Badge label={status.label} tone={status.tone} />;
   return (
     <Card>
       <View style={styles.text}>
@@ -20,12 +23,13 @@ export function SummaryCard({ title, subtitle, status }: SummaryCardProps) {
         <AppText variant="footnote" color="textSecondary" isTabular>
           {subtitle}
         </AppText>
+        {isLargeText && badge}
       </View>
-      {status && <Badge label={status.label} tone={status.tone} />}
+      {!isLargeText && badge}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

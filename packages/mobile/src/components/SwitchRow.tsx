@@ -16,6 +16,7 @@ export function SwitchRow({ title, subtitle, value, onValueChange }: SwitchRowPr
     <ListRow
       title={title}
       subtitle={subtitle}
+      isTrailingCompact
       trailing={
         <Switch
           accessibilityLabel={title}

@@ -1,6 +1,7 @@
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, PRESSED_OPACITY, spacing } from '../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 
 interface TabStripProps<Value extends string> {
@@ -12,10 +13,11 @@ interface TabStripProps<Value extends string> {
 /** Underlined tabs below a screen header. They scroll when large text makes them too wide. */
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={isLargeText}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
@@ -28,13 +30,18 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+              style={({ pressed }) => [
+                styles.tab,
+                isLargeText && styles.spacedTab,
+                pressed && styles.pressed,
+              ]}
             >
               <View style={[styles.label, isSelected && styles.selectedLabel]}>
                 <AppText
                   variant="label"
                   color={isSelected ? 'accent' : 'textSecondary'}
                   numberOfLines={1}
+                  maxFontSizeMultiplier={1.5}
                 >
                   {tab.label}
                 </AppText>
@@ -52,6 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1 },
   tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.sm },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  spacedTab: { paddingHorizontal: spacing.md },
   label: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

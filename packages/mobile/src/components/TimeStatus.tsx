@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { toneColors, type ColorName, type Tone } from '../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { spacing, toneColors, type ColorName, type Tone } from '../theme';
 import { AppText } from './AppText';
 
 export interface Status {
@@ -14,10 +15,11 @@ interface TimeStatusProps {
   status?: Status | null;
 }
 
-/** The right-hand column of a row: a time or countdown above a coloured status. */
+/** A time or countdown above a coloured status, or beside it once large text stacks the row. */
 export function TimeStatus({ time, timeColor, status }: TimeStatusProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.column}>
+    <View style={isLargeText ? styles.row : styles.column}>
       {time !== null && (
         <AppText variant="headline" color={timeColor} isTabular maxFontSizeMultiplier={1.5}>
           {time}
@@ -39,5 +41,6 @@ export function TimeStatus({ time, timeColor, status }: TimeStatusProps) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   column: { alignItems: 'flex-end', gap: 1 },
 });

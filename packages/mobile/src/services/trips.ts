@@ -6,7 +6,7 @@ import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { readData } from './api/readData';
 
 /** The socket carries only the next stop's estimate. The server computes later stops on request. */
-export const ESTIMATE_REFETCH_INTERVAL_MS = 10_000;
+const ESTIMATE_REFETCH_INTERVAL_MS = 10_000;
 const PAST_TRIP_PAGE_SIZE = 30;
 
 export function useTrip(tripId: string | undefined) {

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { TimeStatus } from '../TimeStatus';
@@ -18,6 +19,7 @@ interface StopLineProps {
 /** The stops of a trip or run as a vertical line. Each opens its Stop Detail. */
 export const StopLine = memo(function StopLine({ items, vehicleIcon }: StopLineProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   return (
     <View style={styles.line}>
@@ -44,8 +46,8 @@ export const StopLine = memo(function StopLine({ items, vehicleIcon }: StopLineP
             followingProgress={items[index + 1]?.progress}
             vehicleIcon={vehicleIcon}
           />
-          <View style={styles.content}>
-            <View style={styles.text}>
+          <View style={[styles.content, isLargeText && styles.stackedContent]}>
+            <View style={[styles.text, !isLargeText && styles.textColumn]}>
               <AppText
                 variant="headline"
                 color={item.progress === 'next' ? 'accent' : 'textPrimary'}
@@ -78,6 +80,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     paddingBottom: 14,
   },
-  text: { flex: 1, gap: 1 },
+  stackedContent: { flexDirection: 'column', gap: 1 },
+  text: { gap: 1 },
+  textColumn: { flex: 1 },
   pressed: { backgroundColor: colors.surfacePressed },
 }));

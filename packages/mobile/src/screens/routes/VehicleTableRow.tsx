@@ -6,6 +6,7 @@ import { formatCountdown } from '../../helpers/eta';
 import { NO_MEASUREMENT } from '../../helpers/units';
 import { formatLastSeen } from '../../helpers/wording';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing, toneColors } from '../../theme';
 import { MAX_TABLE_FONT_SCALE, useTableStyles } from './tableStyles';
@@ -27,9 +28,11 @@ export function VehicleTableRow({ row }: VehicleTableRowProps) {
   const tableStyles = useTableStyles();
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const cellProps = {
     ...NUMERIC_CELL_PROPS,
-    variant: useIsNarrowWindow() ? 'footnote' : 'body',
+    variant: isNarrowWindow || isLargeText ? 'footnote' : 'body',
   } as const;
   const distance =
     row.distanceMeters === null ? null : formatters.formatDistance(row.distanceMeters);
@@ -92,5 +95,5 @@ const styles = StyleSheet.create({
   cells: { paddingVertical: spacing.md },
   eta: { fontWeight: '600' },
   // The sum of the three numeric columns.
-  lastSeen: { flex: 68 },
+  lastSeen: { flex: 70 },
 });

@@ -12,9 +12,9 @@ export const useTableStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.separator,
   },
-  label: { flex: 32 },
-  distanceMeters: { flex: 24 },
+  label: { flex: 30 },
+  distanceMeters: { flex: 23 },
   etaSeconds: { flex: 20 },
-  speedKmh: { flex: 24 },
+  speedKmh: { flex: 27 },
   pressed: { backgroundColor: colors.surfacePressed },
 }));

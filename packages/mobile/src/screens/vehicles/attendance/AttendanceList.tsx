@@ -109,7 +109,7 @@ export function AttendanceList({ trip }: AttendanceListProps) {
             ) : (
               <Inset>
                 <AppText variant="footnote" color="textSecondary">
-                  These are card scans only. A missing scan doesn't mean that a student is absent.
+                  These are card scans only. A missing scan doesn’t mean that a student is absent.
                 </AppText>
               </Inset>
             )}

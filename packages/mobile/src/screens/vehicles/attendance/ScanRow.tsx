@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Attendance } from '../../../services/types';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
@@ -19,9 +20,10 @@ interface ScanRowProps {
 export function ScanRow({ scan, isExitMissing }: ScanRowProps) {
   const styles = useStyles();
   const { formatTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={styles.row}>
-      <View style={styles.student}>
+      <View style={isLargeText ? styles.stackedStudent : styles.student}>
         <AppText>{scan.studentRef}</AppText>
         {isExitMissing && scan.event === 'boarded' && (
           <AppText variant="footnote" color="caution">
@@ -42,11 +44,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.md,
     marginHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.separator,
   },
+  stackedStudent: { width: '100%' },
   student: { flex: 1 },
 }));

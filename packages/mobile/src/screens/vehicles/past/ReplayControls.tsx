@@ -7,18 +7,19 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '../../../theme';
+import type { ReplayFrame } from './replay';
 import type { Replay } from './useReplay';
 
 interface ReplayControlsProps {
   replay: Replay;
   startMs: number;
   endMs: number;
-  currentMs: number;
+  frame: ReplayFrame;
 }
 
-export function ReplayControls({ replay, startMs, endMs, currentMs }: ReplayControlsProps) {
+export function ReplayControls({ replay, startMs, endMs, frame }: ReplayControlsProps) {
   const { colors } = useTheme();
-  const { formatTime } = useFormatters();
+  const { formatSpeed, formatTime } = useFormatters();
   return (
     <View style={styles.controls}>
       <IconButton
@@ -32,7 +33,7 @@ export function ReplayControls({ replay, startMs, endMs, currentMs }: ReplayCont
       <View style={styles.scrubber}>
         <Slider
           accessibilityLabel="Replay time"
-          accessibilityValue={{ text: formatTime(currentMs) }}
+          accessibilityValue={{ text: formatTime(frame.timeMs) }}
           aria-valuenow={Math.round(replay.fraction * 100)}
           value={replay.fraction}
           tapToSeek
@@ -44,10 +45,15 @@ export function ReplayControls({ replay, startMs, endMs, currentMs }: ReplayCont
           style={styles.slider}
         />
         <View style={styles.times}>
-          <AppText variant="footnote" color="textSecondary" isTabular maxFontSizeMultiplier={1.5}>
+          <AppText variant="footnote" color="textSecondary" isTabular maxFontSizeMultiplier={1.2}>
             {formatTime(startMs)}
           </AppText>
-          <AppText variant="footnote" color="textSecondary" isTabular maxFontSizeMultiplier={1.5}>
+          {replay.fraction < 1 && (
+            <AppText variant="label" isTabular maxFontSizeMultiplier={1.2}>
+              {formatSpeed(frame.speedKmh)}
+            </AppText>
+          )}
+          <AppText variant="footnote" color="textSecondary" isTabular maxFontSizeMultiplier={1.2}>
             {formatTime(endMs)}
           </AppText>
         </View>

@@ -8,7 +8,6 @@ import { VehicleMarker } from '../../../components/map/VehicleMarker';
 import { Notice } from '../../../components/Notice';
 import { StopLine } from '../../../components/stopLine/StopLine';
 import { buildTripStopItems } from '../../../components/stopLine/stopLineItems';
-import { joinDetails } from '../../../helpers/wording';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRoute } from '../../../hooks/useRoute';
 import type { Trip } from '../../../services/types';
@@ -72,10 +71,7 @@ export function TripReplay({ trip }: TripReplayProps) {
               coordinate={frame}
               headingDeg={frame.headingDeg}
               status={frame.isMoving ? 'moving' : 'idle'}
-              label={joinDetails(
-                formatters.formatTime(frame.timeMs),
-                frame.isMoving && formatters.formatSpeed(frame.speedKmh),
-              )}
+              label={formatters.formatTime(frame.timeMs)}
               accessibilityLabel={`${trip.vehicleLabel} at ${formatters.formatTime(frame.timeMs)}`}
               isAnimated={false}
               isSelected
@@ -89,7 +85,7 @@ export function TripReplay({ trip }: TripReplayProps) {
           replay={replay}
           startMs={firstPoint.timeMs}
           endMs={lastPoint.timeMs}
-          currentMs={frame.timeMs}
+          frame={frame}
         />
       )}
       <Inset>
