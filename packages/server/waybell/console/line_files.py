@@ -7,19 +7,14 @@ from typing import Any
 import gpxpy
 import orjson
 from gpxpy.gpx import GPXException
-from shapely import LineString, remove_repeated_points
+from shapely import LineString
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
-Point = tuple[float, float]
-"""Latitude and longitude, in degrees."""
+from waybell.fleet.lines import Point, drop_redundant_points
 
 MAX_LINE_FILE_BYTES = 5 * 1024 * 1024
 MAX_LINE_POINT_COUNT = 5_000
-# About 3 m: removes the points along straight roads and keeps every turn.
-SIMPLIFY_TOLERANCE_DEGREES = 0.00003
-# About 10 m: how far the position of a standing vehicle wanders.
-JITTER_DEGREES = 0.0001
 # About 500 m: a longer gap means that the parts are separate lines, not one journey.
 MAX_PART_GAP_DEGREES = 0.005
 
@@ -48,27 +43,10 @@ def simplify_line(points: list[Point]) -> list[Point]:
         raise LineError("No line was found. It needs a track or line of at least two points, not separate markers.")
     if not all(abs(lat) <= 90 and abs(lng) <= 180 for lat, lng in points):
         raise LineError("Some points are not in degrees of latitude and longitude. Export the line as WGS 84.")
-    kept_points = [points[0]]
-    for leg in _split_at_reversals(points):
-        kept_points += [(point[0], point[1]) for point in LineString(leg).simplify(SIMPLIFY_TOLERANCE_DEGREES).coords][
-            1:
-        ]
+    kept_points = drop_redundant_points(points)
     if len(kept_points) > MAX_LINE_POINT_COUNT:
         raise LineError(f"This line has more than {MAX_LINE_POINT_COUNT:,} turns. Export only one journey.")
-    return [(round(lat, 6), round(lng, 6)) for lat, lng in kept_points]
-
-
-def _split_at_reversals(points: list[Point]) -> list[list[Point]]:
-    """Simplifying the whole line at once would drop a stretch that is driven out and back on the same road."""
-    spaced_points = [
-        (point[0], point[1]) for point in remove_repeated_points(LineString(points), JITTER_DEGREES).coords
-    ]
-    legs = [spaced_points[:2]]
-    for previous, current, following in zip(spaced_points, spaced_points[1:], spaced_points[2:], strict=False):
-        if sum((current[axis] - previous[axis]) * (following[axis] - current[axis]) for axis in (0, 1)) < 0:
-            legs.append([current])
-        legs[-1].append(following)
-    return legs
+    return kept_points
 
 
 def _read_gpx_parts(text: str) -> list[list[Point]]:

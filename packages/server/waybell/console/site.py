@@ -14,6 +14,7 @@ from django.utils.module_loading import import_string
 from unfold.sites import UnfoldAdminSite
 
 from waybell.console.scoping import get_administered_organizations, get_organization, select_posted_organization
+from waybell.console.views.autocomplete import AutocompleteView
 from waybell.console.views.errors import render_forbidden
 
 View = Callable[..., HttpResponse]
@@ -67,6 +68,9 @@ class ConsoleSite(UnfoldAdminSite):
             context["site_dropdown"] = organizations if len(organizations) > 1 else []
             context["page_admin"] = getattr(request.resolver_match and request.resolver_match.func, "model_admin", None)
         return context
+
+    def autocomplete_view(self, request: HttpRequest) -> Any:
+        return AutocompleteView.as_view(admin_site=self)(request)
 
     def app_index(self, request: HttpRequest, app_label: str, extra_context: Any = None) -> Any:
         return redirect("admin:index")

@@ -82,6 +82,7 @@ class ScopedInline(ScopedAdminMixin, TabularInline):
 
 class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
     change_list_template = "console/change_list.html"
+    object_history_template = "console/history.html"
     delete_confirmation_template = "console/confirmation.html"
     delete_selected_confirmation_template = "console/confirmation.html"
     empty_value_display = "–"

@@ -10,9 +10,10 @@ from django.utils.formats import date_format
 from unfold.widgets import UnfoldAdminSelectWidget
 
 from waybell.console.forms.widgets import ColorInput, build_file_field
-from waybell.console.line_files import MAX_LINE_FILE_BYTES, LineError, Point, read_line_file, simplify_line
+from waybell.console.line_files import MAX_LINE_FILE_BYTES, LineError, read_line_file, simplify_line
 from waybell.console.scoping import scope_queryset
 from waybell.core.geo import compute_distance_meters
+from waybell.fleet.lines import Point
 from waybell.fleet.models import Route
 from waybell.trips.models import Trip, TripState
 
@@ -55,6 +56,8 @@ class RouteForm(forms.ModelForm[Route]):
         ]
         if self.instance.has_real_line:
             source_choices.insert(0, ("current", "Keep the current line"))
+        # Browsers submit colours in lower case, which the history would list as a change.
+        self.initial["color"] = self.initial.get("color", self.instance.color).lower()
         self.initial["line_source"] = source_choices[0][0]
         self._set_choices("line_source", source_choices)
         self._set_choices("line_trip", self._get_trip_choices())

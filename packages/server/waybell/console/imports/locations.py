@@ -6,8 +6,7 @@ from importlib.resources import files
 from statistics import median
 
 from waybell.core.geo import compute_distance_meters
-
-Point = tuple[float, float]
+from waybell.fleet.lines import Point
 
 SERVICE_AREA_RADIUS_METERS = 300_000
 TIME_ZONE_RADIUS_METERS = 1_000_000

@@ -103,6 +103,16 @@ def test_route_is_added_with_a_repeated_stop(console, organization):
     assert get_stop_ids(Route.objects.get()) == [first.pk, second.pk, first.pk]
 
 
+def test_stop_picker_tells_stops_with_one_name_apart(console, organization):
+    for stop_id in ("N", "S"):
+        StopFactory(organization=organization, name="Oak", external_id=stop_id)
+
+    query = {"app_label": "fleet", "model_name": "routestop", "field_name": "stop"}
+    results = console.get(get_url("autocomplete"), query).json()["results"]
+
+    assert {result["text"] for result in results} == {"Oak (N)", "Oak (S)"}
+
+
 def test_route_needs_two_stops(console, route):
     response = submit_form(console, get_record_url(route), {"route_stops-0-DELETE": "on", "route_stops-1-DELETE": "on"})
 

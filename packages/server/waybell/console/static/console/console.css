@@ -79,6 +79,14 @@ code {
 #nav-sidebar-apps li > a {
   height: 34px;
 }
+/* Only the icons fit beside the heading. Screen readers still get the text. */
+@media (width < 34rem) {
+  #header-inner .console-button {
+    font-size: 0;
+    gap: 0;
+    min-height: 44px;
+  }
+}
 @media (width >= 80rem) {
   .sidebar-toggle.sidebar-toggle {
     display: none;
@@ -151,6 +159,7 @@ code {
 .empty-state p {
   margin-bottom: 20px;
   max-width: 420px;
+  text-wrap: balance;
 }
 
 .select2-container.select2-container--admin-autocomplete {

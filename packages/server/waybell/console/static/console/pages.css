@@ -109,6 +109,9 @@
   text-align: center;
   vertical-align: middle;
 }
+.route-summary figure {
+  align-self: start;
+}
 .route-summary,
 .unknown-devices {
   margin-bottom: 24px;
@@ -177,14 +180,14 @@
   padding-left: 36px;
   position: relative;
 }
-#route_stops-data td.field-stop::before {
+#route_stops-data td.field-stop::after {
   content: counter(stop);
   counter-increment: stop;
   font-weight: 600;
   left: 0;
   position: absolute;
   text-align: right;
-  top: 21px;
+  bottom: 21px;
   width: 28px;
 }
 

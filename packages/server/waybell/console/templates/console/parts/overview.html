@@ -11,7 +11,7 @@
     <div><dt>Vehicles reporting</dt><dd>{{ overview.reporting_count|floatformat:"g" }} <small>of {{ overview.vehicle_count|floatformat:"g" }}</small></dd></div>
     <div><dt>Trips under way</dt><dd>{{ overview.active_trip_count|floatformat:"g" }}</dd></div>
     <div><dt>Runs today</dt><dd>{{ overview.run_count|floatformat:"g" }}</dd></div>
-    <div><dt>Open alerts in the app</dt><dd>{{ overview.open_alert_count|floatformat:"g" }}</dd></div>
+    <div><dt>Open alerts</dt><dd>{{ overview.open_alert_count|floatformat:"g" }}</dd></div>
   </dl>
 
   <div class="two-columns">
