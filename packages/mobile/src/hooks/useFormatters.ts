@@ -17,7 +17,7 @@ import { useOrganization } from './useOrganization';
 import { usePlatform } from './usePlatform';
 import { useSettings } from './useSettings';
 
-function createFormatters(units: Units, clock: ClockOptions) {
+export function createFormatters(units: Units, clock: ClockOptions) {
   return {
     measureDistance: (distanceMeters: number) => measureDistance(distanceMeters, units),
     measureSpeed: (speedKmh: number) => measureSpeed(speedKmh, units),
