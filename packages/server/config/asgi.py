@@ -1,15 +1,16 @@
 import gc
 import os
 
-from django.core.asgi import get_asgi_application
+import django
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
-# Loads the Django apps, which the imports below need.
-django_application = get_asgi_application()
+# The imports below need the Django apps.
+django.setup(set_prefix=False)
 
 from channels.routing import ProtocolTypeRouter, URLRouter  # noqa: E402
 
 from waybell.core.body_limit import BodyLimitMiddleware  # noqa: E402
+from waybell.ingest.handler import TrackerAwareHandler  # noqa: E402
 from waybell.realtime.routing import websocket_urlpatterns  # noqa: E402
 
 KIB = 1024
@@ -25,7 +26,7 @@ MAX_BODY_BYTES_BY_PATH_PREFIX = {
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(django_application, MAX_BODY_BYTES_BY_PATH_PREFIX),
+        "http": BodyLimitMiddleware(TrackerAwareHandler(), MAX_BODY_BYTES_BY_PATH_PREFIX),
         "websocket": URLRouter(websocket_urlpatterns),
     }
 )

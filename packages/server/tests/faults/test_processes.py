@@ -56,7 +56,7 @@ async def test_access_log_has_no_ingest_key(cluster, fleet, session):
     position = fleet.plan.build_position(0, time.time())
 
     await send_osmand_position(session, cluster.server_urls[0], fleet, position)
-    await send_osmand_position(session, cluster.server_urls[0], fleet, position | {"deviceId": "unknown"})
+    await session.get(f"{cluster.server_urls[0]}/ingest/osmand/{fleet.ingest_key}/mistyped")
 
     log = cluster.servers[0].log_path.read_text()
     assert "Not Found: /ingest/osmand/" in log
