@@ -4,7 +4,7 @@
   {% if assignments %}
     <section class="panel">
       <h2>Covered today</h2>
-      <p>To give the runs back, hand over again with the two vehicles swapped.</p>
+      <p>To give the runs back, hand over again with the two vehicles swapped. Any runs of the spare's own move too.</p>
       <table class="console-table">
         <thead><tr><th>Run</th><th>Usual vehicle</th><th>Today</th></tr></thead>
         <tbody>
