@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { signIn } from './support/app';
 import { createOrganization, postPositions, type TestPosition } from './support/server';
@@ -24,11 +24,27 @@ function getMarker(page: Page, status: string) {
   return page.getByTestId('map').getByRole('button', { name: `Van 7, ${status}` });
 }
 
+async function isCenteredOnLine(marker: Locator, line: Locator): Promise<boolean> {
+  const [markerBox, lineBox] = await Promise.all([marker.boundingBox(), line.boundingBox()]);
+  if (!markerBox || !lineBox) {
+    return false;
+  }
+  const center = {
+    x: markerBox.x + markerBox.width / 2 - lineBox.x,
+    y: markerBox.y + markerBox.height / 2 - lineBox.y,
+  };
+  return line
+    .locator('polyline')
+    .evaluate((polyline: SVGPolylineElement, point) => polyline.isPointInStroke(point), center);
+}
+
 test('a vehicle heading 90 degrees points east on its route line', async ({ page }) => {
   const organization = await openMapWithVan(page);
 
   await expect(getMarker(page, 'moving')).toHaveCSS('rotate', '90deg');
-  await expect(page.getByTestId(`route-line-${organization.idsByName.Crosstown}`)).toBeVisible();
+  const routeLine = page.getByTestId(`route-line-${organization.idsByName.Crosstown}`);
+  await expect(routeLine).toBeVisible();
+  await expect.poll(() => isCenteredOnLine(getMarker(page, 'moving'), routeLine)).toBe(true);
 });
 
 test('the satellite choice holds after a restart', async ({ page }) => {

@@ -26,13 +26,8 @@ export function PreviewPolyline({
   );
 
   return (
-    <svg className="map-line" style={{ zIndex }} aria-hidden>
-      <polyline
-        ref={polylineRef}
-        data-testid={testID}
-        stroke={strokeColor}
-        strokeWidth={strokeWidth}
-      />
+    <svg className="map-line" style={{ zIndex }} aria-hidden data-testid={testID}>
+      <polyline ref={polylineRef} stroke={strokeColor} strokeWidth={strokeWidth} />
     </svg>
   );
 }

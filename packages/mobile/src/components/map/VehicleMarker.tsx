@@ -25,7 +25,8 @@ interface VehicleMarkerProps {
   label?: string;
   /** Null hides the label. */
   labelPlacement?: 'below' | 'above' | null;
-  isLabelCritical?: boolean;
+  /** Draws a red ring and a red label. */
+  isCritical?: boolean;
   isSelected?: boolean;
   isAnimated?: boolean;
   onPress?: () => void;
@@ -38,7 +39,7 @@ export function VehicleMarker({
   accessibilityLabel,
   label,
   labelPlacement = 'below',
-  isLabelCritical,
+  isCritical = false,
   isSelected = false,
   isAnimated = true,
   onPress,
@@ -63,8 +64,8 @@ export function VehicleMarker({
         coordinate={initialCoordinate}
         text={label ?? ''}
         placement={labelPlacement ?? 'below'}
-        offset={diameter / 2 + 1}
-        isCritical={isLabelCritical}
+        offset={diameter / 2 + (isCritical ? RING_WIDTH : 0) + 1}
+        isCritical={isCritical}
         isHidden={label === undefined || labelPlacement === null}
         onPress={onPress}
       />
@@ -73,7 +74,7 @@ export function VehicleMarker({
         coordinate={toLatLng(initialCoordinate)}
         width={TOUCH_TARGET_SIZE}
         height={TOUCH_TARGET_SIZE}
-        appearanceKey={`${status}:${isSelected}`}
+        appearanceKey={`${status}:${isSelected}:${isCritical}`}
         flat
         rotation={headingDeg}
         zIndex={MAP_LAYERS.vehicle}
@@ -85,6 +86,7 @@ export function VehicleMarker({
             <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={colors.accent} opacity={0.24} />
           )}
           <G transform={`translate(${CENTER} ${CENTER}) scale(${diameter / VEHICLE_DIAMETER})`}>
+            {isCritical && <Circle r={VEHICLE_DIAMETER / 2 + RING_WIDTH} fill={colors.critical} />}
             <Circle
               r={(VEHICLE_DIAMETER - RING_WIDTH) / 2}
               fill={colors[VEHICLE_STATUS_STYLES[status].markerColor]}

@@ -1,5 +1,5 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -28,7 +28,7 @@ import { VehicleDetailsProvider } from './sheet/VehicleDetailsProvider';
 import { useMapCamera } from './useMapCamera';
 import { SHEET_INDEXES, useMapLayout } from './useMapLayout';
 import { useMapState } from './useMapState';
-import { useUserLocation } from './useUserLocation';
+import { useInitialUserPosition, useUserLocation } from './useUserLocation';
 
 function summarizeVehicles(vehicles: Vehicle[]) {
   return { count: vehicles.length, hasPositions: vehicles.some(({ lat }) => lat !== null) };
@@ -46,10 +46,13 @@ export function FleetMap({ height }: FleetMapProps) {
   const sampler = useFleetSampler(vehicleCount, sosVehicleIds);
   const state = useMapState();
   const { filter, selectedVehicleId, selectVehicle, selectGroup, clearSelection } = state;
+  // The chip and the list answer a tap first, and the markers follow in the next render.
+  const markerFilter = useDeferredValue(filter);
   const filterRoute = useRoute(filter.routeId);
   const userLocation = useUserLocation();
   const isPanelOpen = selectedVehicleId !== null || state.groupVehicleIds !== null;
-  const layout = useMapLayout(height, isPanelOpen);
+  const isMessageShown = vehicleCount === 0 || vehiclesQuery.isLoadingError;
+  const layout = useMapLayout(height, !isPanelOpen && !isMessageShown);
 
   const mapRef = useRef<AppMapHandle>(null);
   const { viewport, camera } = useMapCamera(mapRef, selectedVehicleId);
@@ -88,6 +91,12 @@ export function FleetMap({ height }: FleetMapProps) {
     showNewOverview();
   }, [filter.mode, filter.routeId, hasPositions]);
 
+  // With no vehicle to show, the user's own town is a better start than the whole world.
+  useInitialUserPosition(
+    vehicleCount !== undefined && !hasPositions && userLocation.isDotVisible,
+    camera.showPosition,
+  );
+
   async function showUserPosition() {
     const position = await userLocation.findPosition();
     if (position) {
@@ -121,7 +130,7 @@ export function FleetMap({ height }: FleetMapProps) {
           {viewport && (
             <VehicleLayer
               sampler={sampler}
-              filter={filter}
+              filter={markerFilter}
               viewport={viewport}
               selectedVehicleId={selectedVehicleId}
               onVehiclePress={openVehicle}

@@ -82,17 +82,18 @@ export function useMapCamera(
         stopFollowing();
         mapRef.current?.fitCoordinates(coordinates);
       },
-      /** Zoom in on a cluster. Returns false, without zooming, if that would not separate it. */
+      /** Zoom in on a cluster. If that would not separate it, only centre it and return false. */
       expandCluster(vehicleIds: readonly string[]): boolean {
         const positions = vehicleIds.flatMap(vehicleId => getPosition(vehicleId) ?? []);
         const [first] = positions;
+        stopFollowing();
         if (
-          !first ||
+          first &&
           positions.every(other => getDistanceMeters(first, other) < PARKED_TOGETHER_METERS)
         ) {
+          mapRef.current?.moveCamera({ center: first });
           return false;
         }
-        stopFollowing();
         mapRef.current?.fitCoordinates(positions, { maxZoom: MAX_CLUSTER_ZOOM });
         return true;
       },

@@ -17,12 +17,12 @@ const SHORT_SCREEN = { maxHeight: 680, listSheetHeight: 184 };
 const MAX_RESTING_SHEET_FRACTION = 0.55;
 
 /** Divide the screen's `height` between the controls, the visible map and the sheet. */
-export function useMapLayout(height: number, isPanelOpen: boolean) {
+export function useMapLayout(height: number, isListShown: boolean) {
   const safeAreaTop = useSafeAreaInsets().top;
   const sheetScale = (1 + Math.max(1, useWindowDimensions().fontScale)) / 2;
   const isShortScreen = height <= SHORT_SCREEN.maxHeight;
   const contentHeight =
-    isShortScreen && !isPanelOpen ? SHORT_SCREEN.listSheetHeight : RESTING_SHEET_HEIGHT;
+    isShortScreen && isListShown ? SHORT_SCREEN.listSheetHeight : RESTING_SHEET_HEIGHT;
 
   return useMemo(() => {
     const controlsTop = safeAreaTop + spacing.md;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildVehicle } from '../../testing/builders';
 import { createFakePlatform, PHONE_POSITION } from '../../testing/fakePlatform';
 import { advanceTime, pressButton } from '../../testing/renderApp';
 import { renderMapScreen } from '../../testing/renderMapScreen';
@@ -51,8 +52,14 @@ test('asks for no permission when the setting is off', async () => {
   expect(platform.location.requestPermission).not.toHaveBeenCalled();
 });
 
+test('opens on the phone when no vehicle has a position', async () => {
+  await renderMapScreen({ vehicles: [] });
+
+  expect(screen.getByTestId('map').props.camera.center.latitude).toBe(PHONE_POSITION.lat);
+});
+
 test('centres the map on the phone', async () => {
-  await renderMapScreen({});
+  await renderMapScreen({ vehicles: [buildVehicle()] });
 
   await pressButton('Show my location');
 

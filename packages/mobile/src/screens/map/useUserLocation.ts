@@ -51,3 +51,23 @@ export function useUserLocation() {
     findPosition,
   };
 }
+
+/** Calls `onPosition` once with the phone's position, unless `isEnabled` turns false first. */
+export function useInitialUserPosition(isEnabled: boolean, onPosition: (position: Point) => void) {
+  const { location } = usePlatform();
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    let isCurrent = true;
+    void location.getCurrentPosition().then(result => {
+      if (isCurrent && result.status === 'granted') {
+        onPosition(result);
+      }
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [isEnabled, location, onPosition]);
+}

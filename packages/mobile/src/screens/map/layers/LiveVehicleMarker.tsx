@@ -10,7 +10,7 @@ interface LiveVehicleMarkerProps {
   vehicleId: string;
   status: VehicleStatus;
   label: string;
-  isLabelCritical: boolean;
+  isCritical: boolean;
   labelPlacement: LabelPlacement | null;
   isSelected: boolean;
   onPress: (vehicleId: string) => void;
@@ -21,7 +21,7 @@ export const LiveVehicleMarker = memo(function LiveVehicleMarker({
   vehicleId,
   status,
   label,
-  isLabelCritical,
+  isCritical,
   labelPlacement,
   isSelected,
   onPress,
@@ -38,7 +38,7 @@ export const LiveVehicleMarker = memo(function LiveVehicleMarker({
       headingDeg={vehicle.headingDeg}
       status={status}
       label={label}
-      isLabelCritical={isLabelCritical}
+      isCritical={isCritical}
       labelPlacement={labelPlacement}
       accessibilityLabel={`${vehicle.label}, ${status}`}
       isSelected={isSelected}

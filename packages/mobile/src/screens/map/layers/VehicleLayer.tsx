@@ -50,7 +50,7 @@ export const VehicleLayer = memo(function VehicleLayer({
         vehicleId={marker.vehicleId}
         status={marker.status}
         label={marker.label}
-        isLabelCritical={marker.isLabelCritical}
+        isCritical={marker.isCritical}
         labelPlacement={marker.labelPlacement}
         isSelected={marker.vehicleId === selectedVehicleId}
         onPress={onVehiclePress}

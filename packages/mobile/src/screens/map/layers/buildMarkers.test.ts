@@ -83,6 +83,15 @@ test('hides a label that has no free side', () => {
   expect(buildMarkers(snapshots, VIEWPORT, null)[1]).toMatchObject({ labelPlacement: null });
 });
 
+test('shortens a long label in the middle and keeps its state', () => {
+  const label = 'Mountain View Wheelchair Bus 12';
+  const snapshot = buildSnapshotAt('a', 0, 0, { label, lastUpdate: getTimestampMinutesAgo(6) });
+
+  expect(buildMarkers([snapshot], VIEWPORT, null)).toMatchObject([
+    { label: 'Mountain…Bus 12 · offline' },
+  ]);
+});
+
 test('draws 2,000 vehicles as fewer than 150 markers', () => {
   const snapshots = Array.from({ length: 2000 }, (_, index) =>
     buildSnapshotAt(`vehicle-${index}`, (index % 45) * 16 - 360, Math.floor(index / 45) * 16 - 360),

@@ -2,7 +2,7 @@ import { projectCoordinate, type Viewport } from '../../../components/map/projec
 import type { VehicleStatus } from '../../../services/types';
 import type { VehicleSnapshot } from '../fleet/snapshots';
 import { clusterVehicles, type MarkerGroup } from './clusterVehicles';
-import { getMarkerLabel, isLabelCritical } from './markerLabel';
+import { getMarkerLabel, isCritical } from './markerLabel';
 import { type LabelPlacement, type LabelRequest, placeLabels } from './placeLabels';
 
 export interface VehicleMarkerModel {
@@ -11,7 +11,7 @@ export interface VehicleMarkerModel {
   vehicleId: string;
   status: VehicleStatus;
   label: string;
-  isLabelCritical: boolean;
+  isCritical: boolean;
   labelPlacement: LabelPlacement | null;
 }
 
@@ -30,24 +30,24 @@ function getSoleMember({ members }: MarkerGroup): VehicleSnapshot | undefined {
   return members.length === 1 ? members[0] : undefined;
 }
 
+/** The selected vehicle comes first, then those that need attention. */
 function buildLabelRequests(groups: MarkerGroup[], zoom: number, selectedId: string | null) {
-  const requests: LabelRequest[] = [];
+  const requests: (LabelRequest & { priority: number })[] = [];
   for (const group of groups) {
     const member = getSoleMember(group);
     if (member) {
-      const { id } = member.vehicle;
+      const isSelected = member.vehicle.id === selectedId;
+      const isOffline = member.status === 'offline';
       requests.push({
-        id,
+        id: member.vehicle.id,
         text: getMarkerLabel(member),
         point: projectCoordinate(group.coordinate, zoom),
-        isImportant:
-          id === selectedId || member.status === 'offline' || member.attentionReason !== null,
+        isRequired: isSelected || isOffline,
+        priority: isSelected ? 2 : Number(isOffline || member.attentionReason !== null),
       });
     }
   }
-  const getPriority = ({ id, isImportant }: LabelRequest) =>
-    Number(id === selectedId) + Number(isImportant);
-  return requests.sort((first, second) => getPriority(second) - getPriority(first));
+  return requests.sort((first, second) => second.priority - first.priority);
 }
 
 function buildClusterModel({ coordinate, members }: MarkerGroup): ClusterMarkerModel {
@@ -86,7 +86,7 @@ export function buildMarkers(
         vehicleId: id,
         status: member.status,
         label: getMarkerLabel(member),
-        isLabelCritical: isLabelCritical(member),
+        isCritical: isCritical(member),
         labelPlacement,
       };
     })

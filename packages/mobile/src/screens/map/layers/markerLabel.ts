@@ -3,17 +3,20 @@ import type { VehicleSnapshot } from '../fleet/snapshots';
 
 /** Leaves room for the state after a long name. */
 const MAX_NAME_LENGTH = 16;
+/** Long names in one fleet tend to differ only at the end. */
+const SUFFIX_LENGTH = 6;
 
 function shortenName(name: string): string {
   const characters = [...name];
   if (characters.length <= MAX_NAME_LENGTH) {
     return name;
   }
-  const prefix = characters.slice(0, MAX_NAME_LENGTH - 1).join('');
-  return `${prefix.trimEnd()}…`;
+  const prefix = characters.slice(0, MAX_NAME_LENGTH - SUFFIX_LENGTH - 1).join('');
+  const suffix = characters.slice(-SUFFIX_LENGTH).join('');
+  return `${prefix.trimEnd()}…${suffix.trimStart()}`;
 }
 
-export function isLabelCritical({ attentionReason }: VehicleSnapshot): boolean {
+export function isCritical({ attentionReason }: VehicleSnapshot): boolean {
   return attentionReason === 'sos' || attentionReason === 'late';
 }
 

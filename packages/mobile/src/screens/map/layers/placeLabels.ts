@@ -15,8 +15,8 @@ export interface LabelRequest {
   id: string;
   text: string;
   point: Point;
-  /** An important label may run under a marker if neither side is free. */
-  isImportant: boolean;
+  /** A required label may run under a marker if neither side is free. */
+  isRequired: boolean;
 }
 
 interface Box extends Point {
@@ -60,7 +60,7 @@ export function placeLabels(
     };
     const candidates = PLACEMENTS.filter(isClearOf(labelBoxes));
     const placement =
-      candidates.find(isClearOf(markerBoxes)) ?? (request.isImportant ? candidates[0] : undefined);
+      candidates.find(isClearOf(markerBoxes)) ?? (request.isRequired ? candidates[0] : undefined);
     if (placement) {
       labelBoxes.push(getLabelBox(request, placement));
       placements.set(request.id, placement);

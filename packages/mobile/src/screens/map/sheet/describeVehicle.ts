@@ -12,6 +12,9 @@ import type { Route, Stop, TripSummary, Vehicle } from '../../../services/types'
 import type { Tone } from '../../../theme';
 import { getAttentionReason, getLongStopMs } from '../fleet/attention';
 
+/** A shorter distance would read "0.0 mi". */
+const AT_STOP_METERS = 81;
+
 export interface VehicleState {
   vehicle: Vehicle;
   trip: TripSummary | undefined;
@@ -76,9 +79,12 @@ export function describeProgress(state: VehicleState): string {
     return inactivity.charAt(0).toUpperCase() + inactivity.slice(1);
   }
   const estimate = estimateNextStop(state);
-  return estimate && state.nextStop
-    ? `${state.formatters.formatDistance(estimate.distanceMeters)} to ${state.nextStop.name}`
-    : (state.vehicle.driverName ?? '');
+  if (!estimate || !state.nextStop) {
+    return state.vehicle.driverName ?? '';
+  }
+  return estimate.distanceMeters < AT_STOP_METERS
+    ? `At ${state.nextStop.name}`
+    : `${state.formatters.formatDistance(estimate.distanceMeters)} to ${state.nextStop.name}`;
 }
 
 export function getVehicleAppearance(state: VehicleState) {
