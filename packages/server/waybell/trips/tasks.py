@@ -4,12 +4,13 @@ from datetime import datetime, timedelta
 from django.utils import timezone
 
 from waybell.core.periodic import periodic_task
+from waybell.fleet.models import Stop
 from waybell.fleet.timetable import get_timetables
 from waybell.trips.matching.ending import is_overdue
 from waybell.trips.matching.plans import get_catalog
 from waybell.trips.matching.replanning import is_plan_outdated
 from waybell.trips.matching.state import decode_state
-from waybell.trips.models import MatcherRecord
+from waybell.trips.models import MatcherRecord, SegmentHistory
 from waybell.trips.rematching import rematch_trips
 from waybell.trips.services import review_trip
 
@@ -19,6 +20,13 @@ logger = logging.getLogger(__name__)
 @periodic_task(timedelta(seconds=15))
 def run_trip_review() -> None:
     review_trips(timezone.now())
+
+
+@periodic_task(timedelta(days=1))
+def delete_unused_histories() -> None:
+    """Delete the learned travel times of stops that no longer exist."""
+    stop_ids = Stop.objects.values("id")
+    SegmentHistory.objects.exclude(from_stop_id__in=stop_ids, to_stop_id__in=stop_ids).delete()
 
 
 def review_trips(now: datetime) -> None:

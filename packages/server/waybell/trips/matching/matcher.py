@@ -74,6 +74,7 @@ class Matcher:
             return
         if previous_fix is None or fix.timestamp - previous_fix.timestamp >= PARKING_SECONDS:
             state.reporting_since = fix.timestamp
+        ended_trip_count = len(self.ended_trips)
         is_explained = previous_fix is not None and self._continue_trip(previous_fix, fix)
         state.last_fix = fix
         if is_explained:
@@ -83,7 +84,7 @@ class Matcher:
         is_review_due = previous_fix is None or (
             fix.timestamp // REVIEW_INTERVAL_SECONDS != previous_fix.timestamp // REVIEW_INTERVAL_SECONDS
         )
-        if has_moved or is_review_due or self.ended_trips:
+        if has_moved or is_review_due or len(self.ended_trips) > ended_trip_count:
             self._search_for_trip(fix)
 
     def abandon_trip(self, latest_end: float = float("inf")) -> None:

@@ -2,6 +2,8 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from waybell.trips.models import SegmentHistory
+from waybell.trips.tasks import delete_unused_histories
 from waybell.trips.tests.scenarios import Driver, create_run, get_time, get_trips
 
 
@@ -121,3 +123,12 @@ def test_the_estimate_counts_down_during_a_detour(api_client, vehicle, run):
     driver = Driver(vehicle, get_time("08:00")).drive((1100, 0), (1100, 200), (1800, 200))
 
     assert get_seconds_to_next_stop(api_client, driver) < 40
+
+
+def test_deletes_the_learned_times_of_a_deleted_stop(route, vehicle):
+    drive_past_trips(vehicle, "08:00", meters_per_second=10, days=[8])
+    route.route_stops.get(index=1).stop.delete()
+
+    delete_unused_histories()
+
+    assert SegmentHistory.objects.count() == 2

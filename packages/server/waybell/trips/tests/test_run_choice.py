@@ -218,3 +218,11 @@ def test_keeps_the_awaited_run_when_the_departure_is_late(route, vehicle):
     Driver(vehicle, get_time("07:55"), interval_seconds=60).wait(17 * 60).drive((600, 0))
 
     assert [trip.run for trip in get_trips(vehicle)] == [awaited_run]
+
+
+def test_does_not_repeat_an_unassigned_run_that_the_vehicle_has_completed(route, vehicle):
+    create_run(route, "08:00")
+
+    Driver(vehicle, get_time("08:00"), interval_seconds=30).drive((4000, 0), (0, 0), (1500, 0))
+
+    assert len(get_trips(vehicle)) == 1
