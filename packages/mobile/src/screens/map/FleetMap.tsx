@@ -1,13 +1,15 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useCallback, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { AppMap, type AppMapHandle } from '../../components/map/AppMap';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Sheet } from '../../components/Sheet';
 import { VEHICLE_NOUNS } from '../../helpers/wording';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useMode } from '../../hooks/useMode';
 import { useOrganizationScope } from '../../hooks/useOrganizationScope';
 import { useRoute } from '../../hooks/useRoute';
 import { useVehicles } from '../../hooks/useVehicles';
@@ -18,6 +20,7 @@ import { HeaderScrim } from './controls/HeaderScrim';
 import { LocateButton } from './controls/LocateButton';
 import { LocationBanner } from './controls/LocationBanner';
 import { MapHeader } from './controls/MapHeader';
+import { createFilterStore } from './fleet/filterStore';
 import { getOverviewCoordinates } from './fleet/overview';
 import { useFleetSampler } from './fleet/useFleetSampler';
 import { useSosVehicleIds } from './fleet/useSosVehicleIds';
@@ -27,7 +30,7 @@ import { SheetContent } from './sheet/SheetContent';
 import { VehicleDetailsProvider } from './sheet/VehicleDetailsProvider';
 import { useMapCamera } from './useMapCamera';
 import { SHEET_INDEXES, useMapLayout } from './useMapLayout';
-import { useMapState } from './useMapState';
+import { useMapSelection } from './useMapSelection';
 import { useInitialUserPosition, useUserLocation } from './useUserLocation';
 
 function summarizeVehicles(vehicles: Vehicle[]) {
@@ -44,13 +47,13 @@ export function FleetMap({ height }: FleetMapProps) {
   const { count: vehicleCount, hasPositions = false } = vehiclesQuery.data ?? {};
   const sosVehicleIds = useSosVehicleIds();
   const sampler = useFleetSampler(vehicleCount, sosVehicleIds);
-  const state = useMapState();
-  const { filter, selectedVehicleId, selectVehicle, selectGroup, clearSelection } = state;
-  // The chip and the list answer a tap first, and the markers follow in the next render.
-  const markerFilter = useDeferredValue(filter);
-  const filterRoute = useRoute(filter.routeId);
+  const { mode } = useMode();
+  const filterStore = useMemo(() => createFilterStore(mode), [mode]);
+  const filterRouteId = useStore(filterStore, filter => filter.routeId);
+  const filterRoute = useRoute(filterRouteId);
+  const selection = useMapSelection(mode);
+  const { selectedVehicleId, isPanelOpen, selectVehicle, selectGroup, clearSelection } = selection;
   const userLocation = useUserLocation();
-  const isPanelOpen = selectedVehicleId !== null || state.groupVehicleIds !== null;
   const isMessageShown = vehicleCount === 0 || vehiclesQuery.isLoadingError;
   const layout = useMapLayout(height, !isPanelOpen && !isMessageShown);
 
@@ -84,16 +87,17 @@ export function FleetMap({ height }: FleetMapProps) {
     [camera, restSheet, selectGroup],
   );
 
-  const getOverview = () => getOverviewCoordinates(vehicles.getRecords(), filter, filterRoute);
+  const getOverview = () =>
+    getOverviewCoordinates(vehicles.getRecords(), filterStore.getState(), filterRoute);
   const showOverview = () => camera.showCoordinates(getOverview());
   const showNewOverview = useEffectEvent(showOverview);
   useEffect(() => {
     showNewOverview();
-  }, [filter.mode, filter.routeId, hasPositions]);
+  }, [mode, filterRouteId, hasPositions]);
 
   // With no vehicle to show, the user's own town is a better start than the whole world.
   useInitialUserPosition(
-    vehicleCount !== undefined && !hasPositions && userLocation.isDotVisible,
+    viewport !== undefined && !hasPositions && userLocation.isDotVisible,
     camera.showPosition,
   );
 
@@ -105,14 +109,14 @@ export function FleetMap({ height }: FleetMapProps) {
   }
 
   // A raised sheet handles the back button itself.
-  useAndroidBack(isPanelOpen && !isSheetRaised, state.closePanel);
+  useAndroidBack(isPanelOpen && !isSheetRaised, selection.closePanel);
 
   return (
     <>
       {vehicleCount !== undefined && (
         <AppMap
           ref={mapRef}
-          accessibilityLabel={`Map of ${VEHICLE_NOUNS[filter.mode].plural}`}
+          accessibilityLabel={`Map of ${VEHICLE_NOUNS[mode].plural}`}
           initialCoordinates={viewport ? [] : getOverview()}
           padding={layout.mapPadding}
           fitInsetBottom={layout.fitInsetBottom}
@@ -123,14 +127,14 @@ export function FleetMap({ height }: FleetMapProps) {
         >
           <RouteLayer
             sampler={sampler}
-            mode={filter.mode}
-            filterRouteId={filter.routeId}
+            mode={mode}
+            filterRouteId={filterRouteId}
             selectedVehicleId={selectedVehicleId}
           />
           {viewport && (
             <VehicleLayer
               sampler={sampler}
-              filter={markerFilter}
+              filterStore={filterStore}
               viewport={viewport}
               selectedVehicleId={selectedVehicleId}
               onVehiclePress={openVehicle}
@@ -143,7 +147,7 @@ export function FleetMap({ height }: FleetMapProps) {
       <View style={[styles.controls, { top: layout.controlsTop }]}>
         <MapHeader onShowAll={hasPositions ? showOverview : undefined} />
         {Boolean(vehicleCount) && (
-          <FilterChips sampler={sampler} filter={filter} onChange={state.updateFilter} />
+          <FilterChips sampler={sampler} filterStore={filterStore} onChange={clearSelection} />
         )}
         {userLocation.isBannerVisible && <LocationBanner onDismiss={userLocation.dismissBanner} />}
       </View>
@@ -167,13 +171,14 @@ export function FleetMap({ height }: FleetMapProps) {
           }
         }}
       >
-        <QueryBoundary isCompact query={vehiclesQuery} subject={VEHICLE_NOUNS[filter.mode].plural}>
+        <QueryBoundary isCompact query={vehiclesQuery} subject={VEHICLE_NOUNS[mode].plural}>
           {({ count }) => (
             <VehicleDetailsProvider sosVehicleIds={sosVehicleIds}>
               <SheetContent
-                key={filter.mode}
+                key={mode}
                 sampler={sampler}
-                state={state}
+                filterStore={filterStore}
+                selection={selection}
                 vehicleCount={count}
                 onSearchFocus={() => sheetRef.current?.snapToIndex(SHEET_INDEXES.raised)}
                 onVehiclePress={openVehicle}

@@ -21,7 +21,7 @@ export function LocationBanner({ onDismiss }: LocationBannerProps) {
     <View role="status" style={styles.banner}>
       <Icon icon={LocateOff} size={18} color="caution" />
       <AppText variant="footnote" maxFontSizeMultiplier={1.5} style={styles.message}>
-        Location is off for Waybell.
+        Location is off
       </AppText>
       <Button
         isCompact

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 
+import { LabelMarker } from '../../../components/map/LabelMarker';
 import { MAP_LAYERS } from '../../../components/map/layers';
 import { TOUCH_TARGET_SIZE } from '../../../components/map/markerSizes';
 import { toLatLng } from '../../../components/map/projection';
@@ -22,10 +23,11 @@ export const ClusterMarker = memo(function ClusterMarker({
   onPress,
 }: ClusterMarkerProps) {
   const styles = useStyles();
-  const { vehicleIds, needsAttention } = cluster;
+  const { vehicleIds, needsAttention, label } = cluster;
   const countLabel = formatVehicleCount(vehicleIds.length, mode);
 
   return (
+    <>
     <ViewMarker
       coordinate={toLatLng(cluster)}
       width={TOUCH_TARGET_SIZE}
@@ -42,6 +44,8 @@ export const ClusterMarker = memo(function ClusterMarker({
       </View>
       {needsAttention && <View style={styles.attentionDot} />}
     </ViewMarker>
+{label && <LabelMarker {...label} isCritical coordinate={cluster} onPress={() => onPress(vehicleIds)} />}
+</>
   );
 });
 

@@ -1,8 +1,10 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
+import { useStore } from 'zustand';
 
 import type { Viewport } from '../../../components/map/projection';
+import type { FilterStore } from '../fleet/filterStore';
 import type { FleetSampler } from '../fleet/FleetSampler';
-import { type FleetFilter, matchesFilter, type VehicleSnapshot } from '../fleet/snapshots';
+import { matchesFilter, type VehicleSnapshot } from '../fleet/snapshots';
 import { useFleetSelector } from '../fleet/useFleetSelector';
 import { buildMarkers } from './buildMarkers';
 import { ClusterMarker } from './ClusterMarker';
@@ -10,7 +12,7 @@ import { LiveVehicleMarker } from './LiveVehicleMarker';
 
 interface VehicleLayerProps {
   sampler: FleetSampler;
-  filter: FleetFilter;
+  filterStore: FilterStore;
   viewport: Viewport;
   selectedVehicleId: string | null;
   onVehiclePress: (vehicleId: string) => void;
@@ -19,12 +21,14 @@ interface VehicleLayerProps {
 
 export const VehicleLayer = memo(function VehicleLayer({
   sampler,
-  filter,
+  filterStore,
   viewport,
   selectedVehicleId,
   onVehiclePress,
   onClusterPress,
 }: VehicleLayerProps) {
+  // The chip and the list answer a tap first, and the markers follow in the next render.
+  const filter = useDeferredValue(useStore(filterStore));
   const selectMarkers = useCallback(
     (snapshots: readonly VehicleSnapshot[]) => {
       // A selected vehicle stays on the map when its status leaves the filter.

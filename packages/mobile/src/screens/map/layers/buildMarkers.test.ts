@@ -43,6 +43,14 @@ test('marks a cluster that hides a vehicle needing attention', () => {
   expect(markers).toMatchObject([{ needsAttention: true }]);
 });
 
+test('labels a small cluster with the late vehicle that it hides', () => {
+  const lateBus = { ...buildSnapshotAt('b', 0, 0, { label: 'Bus 9' }), attentionReason: 'late' as const };
+
+  const markers = buildMarkers([buildSnapshotAt('a', 0, 0), lateBus], VIEWPORT, null);
+
+  expect(markers).toMatchObject([{ label: { text: 'Bus 9 · late' } }]);
+});
+
 test('takes the selected vehicle out of its cluster', () => {
   const snapshots = ['a', 'b', 'c'].map(id => buildSnapshotAt(id, 0, 0));
 

@@ -5,6 +5,8 @@ import { clusterVehicles, type MarkerGroup } from './clusterVehicles';
 import { getMarkerLabel, isCritical } from './markerLabel';
 import { type LabelPlacement, type LabelRequest, placeLabels } from './placeLabels';
 
+const MAX_LABELLED_CLUSTER_SIZE = 3;
+
 export interface VehicleMarkerModel {
   type: 'vehicle';
   key: string;
@@ -22,6 +24,7 @@ export interface ClusterMarkerModel {
   lng: number;
   vehicleIds: string[];
   needsAttention: boolean;
+  label: { text: string; placement: LabelPlacement } | null;
 }
 
 export type MarkerModel = VehicleMarkerModel | ClusterMarkerModel;
@@ -30,11 +33,23 @@ function getSoleMember({ members }: MarkerGroup): VehicleSnapshot | undefined {
   return members.length === 1 ? members[0] : undefined;
 }
 
+/** A small cluster takes the label of a late or SOS member, which it would otherwise hide. */
+function getLabelledMember(group: MarkerGroup): VehicleSnapshot | undefined {
+  if (group.members.length > MAX_LABELLED_CLUSTER_SIZE) {
+    return undefined;
+  }
+  return (
+    getSoleMember(group) ??
+    group.members.find(({ attentionReason }) => attentionReason === 'sos') ??
+    group.members.find(isCritical)
+  );
+}
+
 /** The selected vehicle comes first, then those that need attention. */
 function buildLabelRequests(groups: MarkerGroup[], zoom: number, selectedId: string | null) {
   const requests: (LabelRequest & { priority: number })[] = [];
   for (const group of groups) {
-    const member = getSoleMember(group);
+    const member = getLabelledMember(group);
     if (member) {
       const isSelected = member.vehicle.id === selectedId;
       const isOffline = member.status === 'offline';
@@ -42,7 +57,7 @@ function buildLabelRequests(groups: MarkerGroup[], zoom: number, selectedId: str
         id: member.vehicle.id,
         text: getMarkerLabel(member),
         point: projectCoordinate(group.coordinate, zoom),
-        isRequired: isSelected || isOffline,
+        isRequired: isSelected || isOffline || isCritical(member),
         priority: isSelected ? 2 : Number(isOffline || member.attentionReason !== null),
       });
     }
@@ -50,7 +65,13 @@ function buildLabelRequests(groups: MarkerGroup[], zoom: number, selectedId: str
   return requests.sort((first, second) => second.priority - first.priority);
 }
 
-function buildClusterModel({ coordinate, members }: MarkerGroup): ClusterMarkerModel {
+function buildClusterModel(
+  group: MarkerGroup,
+  placements: Map<string, LabelPlacement>,
+): ClusterMarkerModel {
+  const { coordinate, members } = group;
+  const labelledMember = getLabelledMember(group);
+  const placement = labelledMember && placements.get(labelledMember.vehicle.id);
   const vehicleIds = members.map(({ vehicle }) => vehicle.id);
   return {
     type: 'cluster',
@@ -58,6 +79,7 @@ function buildClusterModel({ coordinate, members }: MarkerGroup): ClusterMarkerM
     ...coordinate,
     vehicleIds,
     needsAttention: members.some(({ attentionReason }) => attentionReason !== null),
+    label: placement ? { text: getMarkerLabel(labelledMember), placement } : null,
   };
 }
 
@@ -76,7 +98,7 @@ export function buildMarkers(
     .map((group): MarkerModel => {
       const member = getSoleMember(group);
       if (!member) {
-        return buildClusterModel(group);
+        return buildClusterModel(group, placements);
       }
       const { id } = member.vehicle;
       const labelPlacement = placements.get(id) ?? null;

@@ -17,10 +17,10 @@ export interface MarkerGroup {
   members: VehicleSnapshot[];
 }
 
-/** A few vehicles cluster only where they overlap. A wider radius bounds a large fleet's markers. */
+/** A few vehicles cluster only where one would cover another's arrow. A wider radius bounds a large fleet's markers. */
 function getClusterRadiusPoints(vehicleCount: number): number {
   if (vehicleCount <= 40) {
-    return 25;
+    return 20;
   }
   return vehicleCount <= 150 ? 44 : 68;
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import type { FilterStore } from '../fleet/filterStore';
 import type { FleetSampler } from '../fleet/FleetSampler';
-import type { MapState } from '../useMapState';
+import type { MapSelection } from '../useMapSelection';
 import { NoVehiclesPanel } from './NoVehiclesPanel';
 import { VehicleCard } from './VehicleCard';
 import { VehicleGroupPanel } from './VehicleGroupPanel';
@@ -10,7 +11,8 @@ import { VehicleSearchPanel } from './VehicleSearchPanel';
 
 interface SheetContentProps {
   sampler: FleetSampler;
-  state: MapState;
+  filterStore: FilterStore;
+  selection: MapSelection;
   vehicleCount: number;
   onSearchFocus: () => void;
   onVehiclePress: (vehicleId: string) => void;
@@ -18,7 +20,8 @@ interface SheetContentProps {
 
 export function SheetContent({
   sampler,
-  state,
+  filterStore,
+  selection,
   vehicleCount,
   onSearchFocus,
   onVehiclePress,
@@ -30,34 +33,33 @@ export function SheetContent({
   if (vehicleCount === 0) {
     return <NoVehiclesPanel />;
   }
-  if (state.selectedVehicleId !== null) {
+  if (selection.selectedVehicleId !== null) {
     return (
       <VehicleCard
-        vehicleId={state.selectedVehicleId}
+        vehicleId={selection.selectedVehicleId}
         onTrack={vehicleId => navigation.navigate('VehicleTrack', { vehicleId })}
-        onClose={state.closePanel}
+        onClose={selection.closePanel}
       />
     );
   }
-  if (state.groupVehicleIds !== null) {
+  if (selection.groupVehicleIds !== null) {
     return (
       <VehicleGroupPanel
         sampler={sampler}
-        vehicleIds={state.groupVehicleIds}
+        vehicleIds={selection.groupVehicleIds}
         onVehiclePress={onVehiclePress}
-        onClose={state.closePanel}
+        onClose={selection.closePanel}
       />
     );
   }
   return (
     <VehicleSearchPanel
       sampler={sampler}
-      filter={state.filter}
+      filterStore={filterStore}
       vehicleCount={vehicleCount}
       typedText={searchText}
       onTypedTextChange={setSearchText}
       onSearchFocus={onSearchFocus}
-      onClearFilter={state.clearFilter}
       onVehiclePress={onVehiclePress}
     />
   );

@@ -2,14 +2,16 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';
 import { formatVehicleCount, VEHICLE_NOUNS } from '../../../helpers/wording';
 import { useRoutesById } from '../../../hooks/useRoutesById';
 import { spacing } from '../../../theme';
+import type { FilterStore } from '../fleet/filterStore';
 import type { FleetSampler } from '../fleet/FleetSampler';
-import { type FleetFilter, matchesFilter, type VehicleSnapshot } from '../fleet/snapshots';
+import { matchesFilter, type VehicleSnapshot } from '../fleet/snapshots';
 import { buildListItems, buildSection } from './buildListItems';
 import { createVehicleSearch } from './createVehicleSearch';
 import { StudentSearchResult } from './StudentSearchResult';
@@ -20,25 +22,24 @@ const MAX_SEARCH_LENGTH = 64;
 
 interface VehicleSearchPanelProps {
   sampler: FleetSampler;
-  filter: FleetFilter;
+  filterStore: FilterStore;
   vehicleCount: number;
   typedText: string;
   onTypedTextChange: (text: string) => void;
   onSearchFocus: () => void;
-  onClearFilter: () => void;
   onVehiclePress: (vehicleId: string) => void;
 }
 
 export function VehicleSearchPanel({
   sampler,
-  filter,
+  filterStore,
   vehicleCount,
   typedText,
   onTypedTextChange,
   onSearchFocus,
-  onClearFilter,
   onVehiclePress,
 }: VehicleSearchPanelProps) {
+  const filter = useStore(filterStore);
   const routesById = useRoutesById();
   const searchVehicles = useMemo(() => createVehicleSearch(routesById), [routesById]);
   const searchText = typedText.trim();
@@ -79,7 +80,10 @@ export function VehicleSearchPanel({
           icon={ListFilter}
           title={`No ${nouns.plural} match`}
           message="Try another route or status."
-          action={{ label: 'Clear filters', onPress: onClearFilter }}
+          action={{
+            label: 'Clear filters',
+            onPress: () => filterStore.setState(filterStore.getInitialState()),
+          }}
         />
       ) : (
         <EmptyState
@@ -90,7 +94,7 @@ export function VehicleSearchPanel({
         />
       );
     },
-    [mode, nouns, onClearFilter, onVehiclePress, searchText],
+    [filterStore, mode, nouns, onVehiclePress, searchText],
   );
 
   return (
