@@ -50,7 +50,7 @@ class PhotoView(APIView):
         if not photo:
             raise NotFound("The user has no photo.")
         with photo.open("rb") as file:
-            return HttpResponse(file.read(), content_type="image/jpeg", headers={"Cache-Control": "private, no-cache"})
+            return HttpResponse(file.read(), content_type="image/jpeg")
 
     @extend_schema(request=PhotoUploadSerializer, responses=MeSerializer)
     def post(self, request: Request) -> Response:
