@@ -2,9 +2,9 @@
 
 import { Platform as NativePlatform } from 'react-native';
 import Config from 'react-native-config';
-import { uses24HourClock } from 'react-native-localize';
 
 import { version } from '../../package.json';
+import { createClockFormatReader } from './clock/nativeClockFormat';
 import { createNativeConnectivity } from './connectivity/nativeConnectivity';
 import { createNativeLocation } from './location/nativeLocation';
 import { createNativeMap } from './map/nativeMap';
@@ -32,6 +32,6 @@ export function createNativePlatform(): Platform {
     photoPicker: nativePhotoPicker,
     notifications: nativeNotifications,
     createPushGateway: createSocketPushGateway,
-    uses24HourClock,
+    uses24HourClock: createClockFormatReader(),
   };
 }

@@ -4,7 +4,7 @@ import { createNativeConnectivity } from './nativeConnectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
-  addEventListener: jest.fn(),
+  addEventListener: jest.fn(() => jest.fn()),
 }));
 
 function collectReportedValues(networkStates) {
@@ -39,6 +39,17 @@ test('ignores a change of signal strength', () => {
   ]);
 
   expect(reportedValues).toEqual([true]);
+});
+
+test('ignores a first state that arrives after unsubscribing', () => {
+  const listener = jest.fn();
+  const unsubscribe = createNativeConnectivity().subscribe(listener);
+  const [emitState] = NetInfo.addEventListener.mock.lastCall;
+
+  unsubscribe();
+  emitState({ type: 'wifi', isConnected: true });
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('turns off the reachability requests to a third party', () => {

@@ -9,14 +9,20 @@ export function createNativeConnectivity(): ConnectivityAdapter {
   return {
     subscribe(listener) {
       let previousNetwork: string | undefined;
-      return NetInfo.addEventListener(({ type, isConnected }) => {
+      // NetInfo delivers the first state asynchronously, even after the listener is removed.
+      let isSubscribed = true;
+      const unsubscribe = NetInfo.addEventListener(({ type, isConnected }) => {
         // NetInfo also reports changes of signal strength, which must not cause a reconnection.
         const network = `${type}:${isConnected}`;
-        if (network !== previousNetwork) {
+        if (isSubscribed && network !== previousNetwork) {
           previousNetwork = network;
           listener(isConnected !== false);
         }
       });
+      return () => {
+        isSubscribed = false;
+        unsubscribe();
+      };
     },
   };
 }

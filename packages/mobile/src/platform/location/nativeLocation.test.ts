@@ -1,6 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
 
+import { enqueuePermissionRequest } from '../enqueuePermissionRequest';
 import { createNativeLocation } from './nativeLocation';
 
 jest.mock('@react-native-community/geolocation', () => ({
@@ -75,6 +76,27 @@ describe('on Android', () => {
     jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
 
     expect(await createNativeLocation().requestPermission()).toBe('denied');
+  });
+
+  test('answers a position request without permission with a denial', async () => {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    mockPositionError(2);
+
+    expect(await createNativeLocation().getCurrentPosition()).toEqual({ status: 'denied' });
+  });
+
+  test('prompts only after an open prompt has been answered', async () => {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    let answerOpenPrompt;
+    void enqueuePermissionRequest(() => new Promise(resolve => (answerOpenPrompt = resolve)));
+
+    const permission = createNativeLocation().requestPermission();
+    await new Promise(resolve => setTimeout(resolve, 0));
+    expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
+
+    answerOpenPrompt();
+    await permission;
+    expect(PermissionsAndroid.requestMultiple).toHaveBeenCalledTimes(1);
   });
 
   test('does not prompt again after a grant of approximate location', async () => {

@@ -1,6 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
+import { enqueuePermissionRequest } from '../enqueuePermissionRequest';
 import type { LocationAdapter, LocationPermission, LocationResult } from './types';
 
 const POSITION_OPTIONS = { enableHighAccuracy: false, timeout: 15_000, maximumAge: 60_000 };
@@ -31,9 +32,17 @@ async function requestAndroidPermission(): Promise<LocationPermission> {
   const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
   // Asking again after a grant of approximate location would prompt for precise location.
   if ((await checkAndroidPermission()) === 'denied') {
-    await PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
+    await enqueuePermissionRequest(() =>
+      PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]),
+    );
   }
   return checkAndroidPermission();
+}
+
+/** Without the permission, the library reports an unavailable position and not a denial. */
+async function getAndroidPosition(): Promise<LocationResult> {
+  const isDenied = (await checkAndroidPermission()) === 'denied';
+  return isDenied ? { status: 'denied' } : getCurrentPosition();
 }
 
 export function createNativeLocation(): LocationAdapter {
@@ -46,7 +55,7 @@ export function createNativeLocation(): LocationAdapter {
   return {
     requestPermission: isAndroid ? requestAndroidPermission : readIosPermission,
     checkPermission: isAndroid ? checkAndroidPermission : readIosPermission,
-    getCurrentPosition,
+    getCurrentPosition: isAndroid ? getAndroidPosition : getCurrentPosition,
     openSettings: () => Linking.openSettings(),
   };
 }

@@ -2,12 +2,14 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { View } from 'react-native';
 
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { GOOGLE_MAP_STYLES } from '../../theme/mapColors';
 import { createNativeMap } from './nativeMap';
 import type { MapViewHandle, MapViewProps, MarkerHandle } from './types';
 
 const mockCommands = { animateCamera: jest.fn(), setCamera: jest.fn(), setCoordinates: jest.fn() };
 
+jest.mock('../../hooks/useIsScreenFocused');
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
   const { View: NativeView } = jest.requireActual('react-native');
@@ -28,8 +30,8 @@ jest.mock('react-native-maps', () => {
 const { MapView, Marker } = createNativeMap({ hasApiKey: true });
 const COORDINATE = { latitude: 40.76, longitude: -111.89 };
 
-function renderMap(props: Partial<MapViewProps> = {}) {
-  render(
+function buildMap(props: Partial<MapViewProps> = {}) {
+  return (
     <MapView
       initialCamera={{ center: COORDINATE, zoom: 12 }}
       mapType="standard"
@@ -41,10 +43,37 @@ function renderMap(props: Partial<MapViewProps> = {}) {
       onMapReady={jest.fn()}
       onRegionChangeComplete={jest.fn()}
       {...props}
-    />,
+    />
   );
+}
+
+function renderMap(props: Partial<MapViewProps> = {}) {
+  render(buildMap(props));
   return screen.getByTestId('google-map');
 }
+
+function blurScreen() {
+  jest.mocked(useIsScreenFocused).mockReturnValue(false);
+  screen.rerender(buildMap());
+}
+
+beforeEach(() => jest.mocked(useIsScreenFocused).mockReturnValue(true));
+
+test('discards a map whose screen loses focus before it is ready', () => {
+  renderMap();
+
+  blurScreen();
+
+  expect(screen.queryByTestId('google-map')).not.toBeOnTheScreen();
+});
+
+test('keeps a ready map when its screen loses focus', () => {
+  fireEvent(renderMap(), 'mapReady');
+
+  blurScreen();
+
+  expect(screen.getByTestId('google-map')).toBeOnTheScreen();
+});
 
 test('is unavailable in a build without a Maps key', () => {
   expect(createNativeMap({ hasApiKey: false }).isAvailable).toBe(false);

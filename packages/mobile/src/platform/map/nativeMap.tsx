@@ -1,5 +1,5 @@
 // react-native-maps with the Google provider.
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import GoogleMapView, {
   type MapMarker,
   type MapStyleElement,
@@ -8,6 +8,7 @@ import GoogleMapView, {
   PROVIDER_GOOGLE,
 } from 'react-native-maps';
 
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { GOOGLE_MAP_STYLES } from '../../theme/mapColors';
 import type { MapComponents, MapViewProps, MarkerProps, PolylineProps } from './types';
 
@@ -18,11 +19,14 @@ function MapView({
   ref,
   initialCamera,
   colorScheme,
+  onMapReady,
   onPress,
   onRegionChangeComplete,
   ...props
 }: MapViewProps) {
   const mapRef = useRef<GoogleMapView>(null);
+  const isFocused = useIsScreenFocused();
+  const [isReady, setIsReady] = useState(false);
   useImperativeHandle(
     ref,
     () => ({
@@ -31,6 +35,11 @@ function MapView({
     }),
     [],
   );
+
+  // On Android, a map whose screen is detached before it is ready never draws a marker or a line.
+  if (!isReady && !isFocused) {
+    return null;
+  }
 
   return (
     <GoogleMapView
@@ -53,6 +62,10 @@ function MapView({
       showsCompass={false}
       showsIndoors={false}
       showsMyLocationButton={false}
+      onMapReady={() => {
+        setIsReady(true);
+        onMapReady();
+      }}
       onPress={({ nativeEvent }) => {
         // A marker's press event bubbles up to the map.
         if (nativeEvent.action !== 'marker-press') {

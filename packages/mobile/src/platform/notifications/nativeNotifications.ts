@@ -13,6 +13,7 @@ import notifee, {
 import { AppState, Platform } from 'react-native';
 
 import { lightColors } from '../../theme/colors';
+import { enqueuePermissionRequest } from '../enqueuePermissionRequest';
 import type { LocalNotification, Notifications, NotificationTarget } from './types';
 
 const CATEGORY_CHANNELS: Record<LocalNotification['category'], AndroidChannel> = {
@@ -70,7 +71,8 @@ export function registerBackgroundNotificationHandler(): void {
 }
 
 export const nativeNotifications: Notifications = {
-  requestPermission: () => notifee.requestPermission().then(isAuthorized),
+  requestPermission: () =>
+    enqueuePermissionRequest(() => notifee.requestPermission()).then(isAuthorized),
 
   hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
 
