@@ -8,9 +8,9 @@ export type SessionEndReason = 'expired' | 'disabled';
 interface AuthenticatorOptions {
   serverUrl: string;
   tokens: Tokens;
-  onTokensChange: (tokens: Tokens) => void;
+  onTokensChange?: (tokens: Tokens) => void;
   /** Called only when the server refuses the session, never because it is unreachable. */
-  onSessionEnd: (reason: SessionEndReason) => void;
+  onSessionEnd?: (reason: SessionEndReason) => void;
 }
 
 /** Holds one sign-in's tokens, and renews the session token when the server refuses it. */
@@ -32,7 +32,7 @@ export class Authenticator {
     const sendWithCurrentToken = () =>
       send({ Authorization: `Bearer ${this.getSessionToken()}` }).catch((error: unknown) => {
         if (hasErrorCode(error, 'account_disabled')) {
-          this.options.onSessionEnd('disabled');
+          this.options.onSessionEnd?.('disabled');
         }
         throw error;
       });
@@ -71,12 +71,12 @@ export class Authenticator {
         this.anonymousApi.POST('/auth/refresh', { body: { refreshToken } }),
       );
       this.tokens = { sessionToken, refreshToken };
-      this.options.onTokensChange(this.tokens);
+      this.options.onTokensChange?.(this.tokens);
     } catch (error) {
       if (hasErrorCode(error, 'invalid_token')) {
-        this.options.onSessionEnd('expired');
+        this.options.onSessionEnd?.('expired');
       } else if (hasErrorCode(error, 'account_disabled')) {
-        this.options.onSessionEnd('disabled');
+        this.options.onSessionEnd?.('disabled');
       }
       throw error;
     }

@@ -12,6 +12,7 @@ import type { Me, Organization } from '../types';
 import { type Account, fetchAccount, findOrganization } from './account';
 import { Authenticator, type SessionEndReason } from './Authenticator';
 import type { Session } from './Session';
+import { SessionRevoker } from './SessionRevoker';
 import {
   eraseAllUserData,
   eraseInaccessibleData,
@@ -28,7 +29,13 @@ export class SessionManager {
   /** Increases with every change of session, so that the result of slower, earlier work is dropped. */
   private revision = 0;
 
-  constructor(private readonly platform: Platform) {}
+  /** The scope whose cache is being restored. A later switch or a sign-out abandons it. */
+  private openingScope: OrganizationScope | null = null;
+  private readonly revoker: SessionRevoker;
+
+  constructor(private readonly platform: Platform) {
+    this.revoker = new SessionRevoker(platform.config.serverUrl, platform.tokenStore);
+  }
 
   /** Restores the stored session without the network. Returns the function that stops it. */
   start(): () => void {
@@ -36,8 +43,12 @@ export class SessionManager {
     const unsubscribeFromClock = serverClock.subscribe(() => {
       this.storeSession();
     });
+    const unsubscribeFromNetwork = this.platform.connectivity.subscribe(() => {
+      void this.revoker.retryRevocation();
+    });
     return () => {
       unsubscribeFromClock();
+      unsubscribeFromNetwork();
       this.authenticator = null;
       this.setSession({ status: 'restoring' });
     };
@@ -56,6 +67,7 @@ export class SessionManager {
     const authenticator = this.createAuthenticator(tokens);
     const account = await fetchAccount(this.createAccountApi(authenticator));
     await eraseInaccessibleData(storage, account);
+    await this.revoker.finishRevocation();
     await tokenStore.saveTokens(tokens);
     this.authenticator = authenticator;
 
@@ -80,15 +92,8 @@ export class SessionManager {
   }
 
   /** Erases the phone first, so that signing out works offline and does not wait for the server. */
-  async signOut(): Promise<void> {
-    const { authenticator } = this;
-    await this.endSession({ status: 'signedOut' }, eraseAllUserData);
-    if (authenticator) {
-      await this.createAccountApi(authenticator)
-        .PATCH('/me', { body: { pushToken: null } })
-        .catch(() => undefined);
-      await authenticator.revokeRefreshToken().catch(() => undefined);
-    }
+  signOut(): Promise<void> {
+    return this.endSession({ status: 'signedOut' }, eraseAllUserData);
   }
 
   /** Refetches the user and the memberships. A failure keeps the known ones. */
@@ -138,7 +143,7 @@ export class SessionManager {
     const { storage, tokenStore } = this.platform;
     const { revision } = this;
     const stored = await loadSession(storage);
-    // Tokens without a stored session are left over from a previous install, and are reset below.
+    // Tokens without a stored session are from an offline sign-out or a previous install.
     const tokens = stored && (await tokenStore.loadTokens().catch(reportStorageError));
     if (revision !== this.revision) {
       return;
@@ -162,7 +167,6 @@ export class SessionManager {
     account: Account,
     organizationId: string,
   ): Promise<void> {
-    const revision = ++this.revision;
     const scope = new OrganizationScope({
       platform: this.platform,
       authenticator,
@@ -173,10 +177,16 @@ export class SessionManager {
         this.removeOrganization(organizationId);
       },
     });
+    this.openingScope = scope;
     await scope.restoreCache();
-    if (revision === this.revision) {
+    const currentAccount = this.getAccount() ?? account;
+    if (
+      scope === this.openingScope &&
+      authenticator === this.authenticator &&
+      findOrganization(currentAccount, organizationId)
+    ) {
       scope.startSync();
-      this.setSession({ status: 'signedIn', account, scope });
+      this.setSession({ status: 'signedIn', account: currentAccount, scope });
     } else {
       scope.close();
     }
@@ -219,10 +229,9 @@ export class SessionManager {
   }
 
   private async endSession(session: Session, eraseData: typeof eraseAllUserData): Promise<void> {
-    const { storage, tokenStore } = this.platform;
     this.authenticator = null;
     this.setSession(session);
-    await Promise.all([eraseData(storage), tokenStore.clearTokens().catch(reportStorageError)]);
+    await Promise.all([eraseData(this.platform.storage), this.revoker.startRevocation()]);
   }
 
   private setSession(session: Session): void {

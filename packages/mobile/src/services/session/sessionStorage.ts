@@ -10,7 +10,7 @@ const SESSION_KEY = 'session';
 const SESSION_FORMAT_VERSION = 1;
 const USER_KEY_PREFIX = 'user/';
 
-export interface StoredSession {
+interface StoredSession {
   account: Account;
   organizationId: string | null;
   clockOffsetMs: number;
