@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { createMemoryStorage } from '../../testing/fakePlatform';
 import { createQueryClient } from './createQueryClient';
 import { MIN_SAVE_INTERVAL_MS, QueryPersister } from './QueryPersister';
@@ -35,16 +37,42 @@ test('a query is restored with its data and its age', async () => {
   });
 });
 
-test("a 6 MB list is stored in values under Android's limit and restored whole", async () => {
-  const { storage, queryClient, restoreClient } = createPersistedClient();
+describe('a 6 MB list', () => {
   const stops = Array.from({ length: 5000 }, (_, id) => ({ id, name: '駅'.repeat(400) }));
-  queryClient.setQueryData(['stops'], stops);
-  await waitForWrites();
 
-  const sizes = [...storage.values.values()].map(value => new Blob([value]).size);
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
 
-  expect(Math.max(...sizes)).toBeLessThan(ANDROID_VALUE_LIMIT_BYTES);
-  expect((await restoreClient()).getQueryData(['stops'])).toEqual(stops);
+  test("is stored in values under Android's limit", async () => {
+    const { storage, queryClient } = createPersistedClient();
+
+    queryClient.setQueryData(['stops'], stops);
+    await waitForWrites();
+
+    const sizes = [...storage.values.values()].map(value => new Blob([value]).size);
+    expect(sizes.length).toBeGreaterThan(2);
+    expect(Math.max(...sizes)).toBeLessThan(ANDROID_VALUE_LIMIT_BYTES);
+  });
+
+  test('is restored whole', async () => {
+    const { queryClient, restoreClient } = createPersistedClient();
+
+    queryClient.setQueryData(['stops'], stops);
+    await waitForWrites();
+
+    expect((await restoreClient()).getQueryData(['stops'])).toEqual(stops);
+  });
+
+  test('is stored in the background, where no timer runs', async () => {
+    const { storage, queryClient } = createPersistedClient();
+    AppState.currentState = 'background';
+
+    queryClient.setQueryData(['stops'], stops);
+    await new Promise(resolve => setImmediate(resolve));
+
+    expect(storage.values.size).toBeGreaterThan(0);
+  });
 });
 
 test('no stored value ends in half of an emoji', async () => {
@@ -121,17 +149,27 @@ test('a corrupt entry does not prevent the others from being restored', async ()
   expect(restoredClient.getQueriesData({})).toEqual([[['sites'], ['site']]]);
 });
 
-test('the oldest detail query is dropped beyond the limit, and an older list is kept', async () => {
-  const { queryClient, restoreClient } = createPersistedClient();
-  queryClient.setQueryData(['stops'], [], { updatedAt: 1 });
-  for (let index = 0; index <= MAX_DETAIL_QUERY_COUNT; index += 1) {
-    queryClient.setQueryData(['trips', index], {}, { updatedAt: 100 + index });
+describe('beyond the limit of detail queries', () => {
+  async function restoreOverfullClient() {
+    const { queryClient, restoreClient } = createPersistedClient();
+    queryClient.setQueryData(['stops'], [], { updatedAt: 1 });
+    for (let index = 0; index <= MAX_DETAIL_QUERY_COUNT; index += 1) {
+      queryClient.setQueryData(['trips', index], {}, { updatedAt: 100 + index });
+    }
+    await waitForWrites();
+    return restoreClient();
   }
-  await waitForWrites();
 
-  const restoredClient = await restoreClient();
+  test('only the oldest one is dropped', async () => {
+    const restoredClient = await restoreOverfullClient();
 
-  expect(restoredClient.getQueryData(['trips', 0])).toBeUndefined();
-  expect(restoredClient.getQueryData(['trips', 1])).toEqual({});
-  expect(restoredClient.getQueryData(['stops'])).toEqual([]);
+    expect(restoredClient.getQueryData(['trips', 0])).toBeUndefined();
+    expect(restoredClient.getQueryData(['trips', 1])).toEqual({});
+  });
+
+  test('an older list is kept', async () => {
+    const restoredClient = await restoreOverfullClient();
+
+    expect(restoredClient.getQueryData(['stops'])).toEqual([]);
+  });
 });

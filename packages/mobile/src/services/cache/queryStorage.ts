@@ -1,5 +1,6 @@
 // Stores one query as a header and chunks: `cache/HASH` and `cache/HASH/INDEX`.
 import type { QueryKey } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 import type { KeyValueStorage } from '../../platform/storage/types';
 import { loadValue, serializeValue } from '../jsonStorage';
@@ -79,7 +80,8 @@ async function serializeList(records: unknown[]): Promise<string> {
     const part = JSON.stringify(record);
     parts.push(part);
     lengthSinceYield += part.length;
-    if (lengthSinceYield >= MAX_LENGTH_PER_TASK) {
+    // Android stops timers in the background, where a yield would last until the app resumes.
+    if (lengthSinceYield >= MAX_LENGTH_PER_TASK && AppState.currentState !== 'background') {
       lengthSinceYield = 0;
       await new Promise<void>(resolve => setTimeout(resolve, 0));
     }
