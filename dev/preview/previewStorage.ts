@@ -14,7 +14,6 @@ function runAsync<Result>(operation: () => Result): Promise<Result> {
 export const previewStorage: KeyValueStorage = {
   getItem: key => runAsync(() => localStorage.getItem(key)),
   setItem: (key, value) => previewStorage.setMany({ [key]: value }),
-  removeItem: key => previewStorage.removeMany([key]),
   setMany: entries =>
     runAsync(() => {
       for (const [key, value] of Object.entries(entries)) {
@@ -34,5 +33,5 @@ export const previewTokenStore: TokenStore = {
   loadTokens: () =>
     runAsync(() => JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null') as Tokens | null),
   saveTokens: tokens => previewStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
-  clearTokens: () => previewStorage.removeItem(TOKENS_KEY),
+  clearTokens: () => previewStorage.removeMany([TOKENS_KEY]),
 };

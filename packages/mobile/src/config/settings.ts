@@ -1,8 +1,8 @@
 // The preferences that are kept on the phone, for all of its users.
+import type { Units } from '../helpers/units';
 import type { AlertCategory, Mode } from '../services/types';
 
-export type MapType = 'standard' | 'satellite';
-export type Units = 'km' | 'mi';
+type MapType = 'standard' | 'satellite';
 
 export interface Settings {
   mapType: MapType;

@@ -8,12 +8,12 @@ import type { Account } from '../services/session/account';
 import type { SessionManager } from '../services/session/SessionManager';
 import type { Mode } from '../services/types';
 
-export interface SettingsContextValue {
+interface SettingsContextValue {
   settings: Settings;
   updateSettings: (changes: Partial<Settings>) => void;
 }
 
-export interface ModeContextValue {
+interface ModeContextValue {
   mode: Mode;
   setMode: (mode: Mode) => void;
   availableModes: Mode[];

@@ -12,7 +12,7 @@ export interface DateRange {
 /** A number is that many days up to and including today. */
 export type RangeSelection = number | DateRange;
 
-export function addDays(date: string, dayCount: number): string {
+function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format('YYYY-MM-DD');
 }
 

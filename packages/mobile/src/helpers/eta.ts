@@ -5,7 +5,7 @@ import { getVehicleStatus } from './vehicleStatus';
 
 const MIN_FALLBACK_SPEED_KMH = 10;
 
-export interface NextStopEstimate {
+interface NextStopEstimate {
   /** The great-circle distance to the next stop. */
   distanceMeters: number;
   /** Null while the vehicle is offline, because a countdown from an old position would mislead. */

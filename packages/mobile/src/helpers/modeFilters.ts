@@ -1,5 +1,6 @@
 // Stops and sites have no mode of their own. They take it from their routes and vehicles.
 import type { Mode, Route, Site, Stop } from '../services/types';
+import { getRecords } from './collections';
 
 /** Keeps the stops that a route of `mode` serves, and those that no route serves. */
 export function filterStopsByMode(
@@ -8,7 +9,7 @@ export function filterStopsByMode(
   mode: Mode,
 ): Stop[] {
   return stops.filter(stop => {
-    const routes = stop.routeIds.flatMap(routeId => routesById.get(routeId) ?? []);
+    const routes = getRecords(stop.routeIds, routesById);
     return routes.length === 0 || routes.some(route => route.mode === mode);
   });
 }

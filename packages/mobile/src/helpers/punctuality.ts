@@ -4,7 +4,7 @@ import { formatDuration } from './units';
 const MAX_ON_TIME_EARLY_MINUTES = 1;
 const MAX_ON_TIME_LATE_MINUTES = 4;
 
-export interface Punctuality {
+interface Punctuality {
   kind: 'early' | 'onTime' | 'late';
   label: string;
   tone: Tone;

@@ -18,13 +18,13 @@ export function useServerTime(intervalMs: number): number {
     const updateTime = () => {
       setServerTimeMs(getServerTime());
     };
-    const catchUpTime = () => {
+    const correctDrift = () => {
       const nowMs = getServerTime();
       setServerTimeMs(shownMs =>
         Math.abs(nowMs - shownMs) > MAX_DRIFT_ON_FOCUS_MS ? nowMs : shownMs,
       );
     };
-    catchUpTime();
+    correctDrift();
     const unsubscribeFromTicks = subscribeToTicks(intervalMs, updateTime);
     const unsubscribeFromClock = serverClock.subscribe(updateTime);
     return () => {

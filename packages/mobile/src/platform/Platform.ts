@@ -8,7 +8,7 @@ import type { CreatePushGateway } from './push/types';
 import type { KeyValueStorage } from './storage/types';
 import type { TokenStore } from './tokenStore/types';
 
-export interface BuildConfig {
+interface BuildConfig {
   /** The server's origin without a trailing slash, such as `https://fleet.example.org`. */
   serverUrl: string;
   appVersion: string;

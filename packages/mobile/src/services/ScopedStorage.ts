@@ -37,10 +37,6 @@ export class ScopedStorage implements KeyValueStorage {
     }
   }
 
-  removeItem(key: string): Promise<void> {
-    return this.removeMany([key]);
-  }
-
   async removeMany(keys: string[]): Promise<void> {
     if (!this.isClosed && keys.length > 0) {
       await this.storage.removeMany(keys.map(key => this.prefix + key));

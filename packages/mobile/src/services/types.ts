@@ -19,7 +19,6 @@ export type TripSummary = Schemas['TripSummary'];
 export type TripUpdate = Schemas['TripUpdate'];
 export type Attendance = Schemas['Attendance'];
 export type Alert = Schemas['Alert'];
-export type AlertSummary = Schemas['AlertSummary'];
 export type LiveMessage = Schemas['LiveMessage'];
 
 export type Mode = Vehicle['mode'];

@@ -26,7 +26,7 @@ export interface ServerData {
   trips: TripSummary[];
 }
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   query: URLSearchParams;

@@ -5,7 +5,7 @@ import { createErrorResponse, type RequestHandler } from './FakeServer';
 
 const STATUS_ORDER: AlertStatus[] = ['open', 'acknowledged', 'resolved'];
 
-export const COLLEAGUE = { id: 'user-2', name: 'Marcus Bell' };
+const COLLEAGUE = { id: 'user-2', name: 'Marcus Bell' };
 
 export function buildAlert(overrides: Partial<Alert> = {}): Alert {
   const createdAt = overrides.createdAt ?? getTimestampMinutesAgo(0);

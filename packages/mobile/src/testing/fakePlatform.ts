@@ -13,7 +13,6 @@ export function createMemoryStorage() {
   const storage: KeyValueStorage = {
     getItem: async key => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
-    removeItem: async key => void values.delete(key),
     setMany: async entries => Object.entries(entries).forEach(entry => values.set(...entry)),
     removeMany: async keys => keys.forEach(key => values.delete(key)),
     getAllKeys: async () => [...values.keys()],

@@ -51,7 +51,7 @@ export function buildRouteBus(overrides: Partial<Vehicle> = {}): Vehicle {
 }
 
 /** Applies each of overrides to the stop event with the same index. */
-export function buildStopEvents(overrides: Partial<StopEvent>[]): StopEvent[] {
+function buildStopEvents(overrides: Partial<StopEvent>[]): StopEvent[] {
   return STOPS.map(({ id, name, lat, lng }, stopIndex) => ({
     stopId: id,
     stopIndex,

@@ -1,8 +1,8 @@
 import type { LiveMessage } from '../types';
 
 // The server sends a heartbeat every 15 s. A dead connection raises no event of its own.
-export const SILENCE_TIMEOUT_MS = 35_000;
-export const CONNECT_TIMEOUT_MS = 10_000;
+export const IDLE_TIMEOUT_MS = 35_000;
+const CONNECT_TIMEOUT_MS = 10_000;
 const MIN_RETRY_DELAY_MS = 1000;
 export const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -60,7 +60,7 @@ export class LiveConnection {
       socket.send(JSON.stringify({ type: 'authenticate', token, organizationId }));
     };
     socket.onmessage = event => {
-      restartTimeout(SILENCE_TIMEOUT_MS);
+      restartTimeout(IDLE_TIMEOUT_MS);
       this.handleMessage(JSON.parse(event.data as string) as LiveMessage);
     };
     socket.onclose = event => void this.handleDisconnect(event.code, token);

@@ -5,7 +5,7 @@ import { buildStop } from '../../testing/builders';
 import { advanceTime, flushRequests, openTab, renderApp } from '../../testing/renderApp';
 import { getServerTime, serverClock } from '../serverClock';
 import { REFETCH_INTERVAL_MS } from './CacheSynchronizer';
-import { MAX_RETRY_DELAY_MS, SILENCE_TIMEOUT_MS } from './LiveConnection';
+import { MAX_RETRY_DELAY_MS, IDLE_TIMEOUT_MS } from './LiveConnection';
 import { REPAIR_INTERVAL_MS } from './LiveSync';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T07:38:00Z') }));
@@ -67,7 +67,7 @@ test('after a long time in the background, the bar shows until the refetch has f
 test('a socket that falls silent is replaced', async () => {
   const { server } = await renderApp();
 
-  await advanceTime(SILENCE_TIMEOUT_MS + 1000);
+  await advanceTime(IDLE_TIMEOUT_MS + 1000);
 
   expect(server.sockets.map(socket => socket.isOpen)).toEqual([false, true]);
 });
@@ -75,9 +75,9 @@ test('a socket that falls silent is replaced', async () => {
 test('heartbeats keep the socket open', async () => {
   const { server } = await renderApp();
 
-  await advanceTime(SILENCE_TIMEOUT_MS - 1000);
+  await advanceTime(IDLE_TIMEOUT_MS - 1000);
   server.sockets[0]?.receiveMessage({ type: 'heartbeat', serverTime: server.getServerTime() });
-  await advanceTime(SILENCE_TIMEOUT_MS - 1000);
+  await advanceTime(IDLE_TIMEOUT_MS - 1000);
 
   expect(server.sockets.map(socket => socket.isOpen)).toEqual([true]);
 });
