@@ -59,13 +59,18 @@ function buildBundle(platform: PhonePlatform): string {
   runReactNativeCli([
     ...['bundle', '--platform', platform, '--entry-file', 'index.js', '--dev', 'false'],
     ...['--minify', 'false', '--bundle-output', bundlePath],
-    ...['--sourcemap-output', `${bundlePath}.map`],
+    ...['--sourcemap-output', `${bundlePath}.map`, '--assets-dest', OUTPUT_DIRECTORY],
   ]);
   return bundlePath;
 }
 
 function checkBundleSources(bundlePath: string): void {
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  // With relative paths in the source map, the search below could never match.
+  const entryPath = path.join(APP_DIRECTORY, 'index.js');
+  if (!sources.includes(entryPath)) {
+    throw new Error(`The source map of ${bundlePath} does not list ${entryPath}.`);
+  }
   const forbiddenDirectories = [path.resolve('dev'), path.join(APP_DIRECTORY, 'src/testing')];
   const forbiddenSource = sources.find(source =>
     forbiddenDirectories.some(directory => source.startsWith(directory + path.sep)),
