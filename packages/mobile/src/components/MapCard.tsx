@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Point } from '../helpers/distance';
+import type { Coordinate } from '../helpers/distance';
 import { radii } from '../theme';
 import { AppMap } from './map/AppMap';
 
 interface MapCardProps {
   label: string;
-  coordinates: readonly Point[];
+  coordinates: readonly Coordinate[];
   children: ReactNode;
 }
 

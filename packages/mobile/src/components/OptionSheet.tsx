@@ -43,7 +43,7 @@ export function OptionSheet<Value extends string | null>({
   const [searchText, setSearchText] = useState('');
   const deferredOptionRef = useRef<Option<Value>>(null);
 
-  const close = () => {
+  const closeSheet = () => {
     setSearchText('');
     onClose();
   };
@@ -54,7 +54,7 @@ export function OptionSheet<Value extends string | null>({
     } else {
       onSelect(option.value);
     }
-    close();
+    closeSheet();
   };
 
   const selectDeferredOption = () => {
@@ -66,16 +66,14 @@ export function OptionSheet<Value extends string | null>({
   };
 
   return (
-    <ModalSheet {...sheetProps} onClose={close} onDismiss={selectDeferredOption}>
+    <ModalSheet {...sheetProps} onClose={closeSheet} onDismiss={selectDeferredOption}>
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <View style={styles.search}>
           <SearchField placeholder="Search" value={searchText} onChangeText={setSearchText} />
         </View>
       )}
       <FlatList
-        data={options.filter(option =>
-          matchesSearch(`${option.label} ${option.description ?? ''}`, searchText),
-        )}
+        data={matchingOptions}
         keyExtractor={option => String(option.value)}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
@@ -86,7 +84,7 @@ export function OptionSheet<Value extends string | null>({
             message="Check the spelling."
           />
         }
-        renderItem={({ item: option }) => {
+        renderItem={({ item: option, index }) => {
           const isSelected = option.value === selectedValue;
           return (
             <ListRow
@@ -97,6 +95,7 @@ export function OptionSheet<Value extends string | null>({
               trailing={isSelected && <Icon icon={Check} color="accent" />}
               isTrailingCompact
               hasChevron={false}
+              hasSeparator={index < matchingOptions.length - 1}
               onPress={() => selectOption(option)}
             />
           );

@@ -12,7 +12,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refresh = () => {
+  const handleRefresh = () => {
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
   };
@@ -22,7 +22,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
     <RefreshControl
       {...controlProps}
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={handleRefresh}
       tintColor={colors.textSecondary}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surfaceRaised}

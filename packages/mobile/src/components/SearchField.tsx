@@ -1,6 +1,5 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import type { ComponentType } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../theme';
@@ -12,20 +11,15 @@ interface SearchFieldProps extends TextInputProps {
   onChangeText: (text: string) => void;
   /** Also the default accessible name. */
   placeholder: string;
-  /** Pass BottomSheetTextInput inside a sheet, so that the sheet follows the keyboard. */
-  inputComponent?: ComponentType<TextInputProps>;
 }
 
-export function SearchField({
-  inputComponent: Input = TextInput,
-  ...inputProps
-}: SearchFieldProps) {
+export function SearchField(inputProps: SearchFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} />
-      <Input
+      <TextInput
         role="searchbox"
         aria-label={inputProps.placeholder}
         autoCapitalize="none"

@@ -26,8 +26,6 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
   /** Raises the control, for use over a map. */
   isFloating?: boolean;
-  /** Fills the parent's width with segments of equal size. */
-  isFullWidth?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -36,7 +34,6 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   isFloating = false,
-  isFullWidth = false,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
@@ -52,11 +49,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [
-              styles.target,
-              isFullWidth && styles.fullWidth,
-              pressed && styles.pressed,
-            ]}
+            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
           >
             <View
               style={[
@@ -96,7 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...shadows.floating,
   },
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  fullWidth: { flex: 1 },
   segment: {
     minHeight: 30,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 const EARTH_RADIUS_METERS = 6_371_008.8;
 
-export interface Point {
+export interface Coordinate {
   lat: number;
   lng: number;
 }
@@ -8,7 +8,7 @@ export interface Point {
 const convertToRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 /** The great-circle distance, by the haversine formula. */
-export function getDistanceMeters(from: Point, to: Point): number {
+export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
   const haversine =
     Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(convertToRadians(from.lat)) *
@@ -18,7 +18,7 @@ export function getDistanceMeters(from: Point, to: Point): number {
 }
 
 /** The initial bearing, in degrees clockwise from north, from 0 to 360. */
-export function getBearingDeg(from: Point, to: Point): number {
+export function getBearingDeg(from: Coordinate, to: Coordinate): number {
   const fromLat = convertToRadians(from.lat);
   const toLat = convertToRadians(to.lat);
   const lngDelta = convertToRadians(to.lng - from.lng);
@@ -29,12 +29,22 @@ export function getBearingDeg(from: Point, to: Point): number {
 }
 
 /** Returns null for a record without coordinates, such as a vehicle that never reported. */
-export function getPoint({ lat, lng }: { lat: number | null; lng: number | null }): Point | null {
+export function getPoint({
+  lat,
+  lng,
+}: {
+  lat: number | null;
+  lng: number | null;
+}): Coordinate | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
 /** Linear in degrees, which is accurate over a road segment. A fraction outside 0 to 1 extrapolates. */
-export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+export function interpolateCoordinate(
+  from: Coordinate,
+  to: Coordinate,
+  fraction: number,
+): Coordinate {
   return {
     lat: from.lat + (to.lat - from.lat) * fraction,
     lng: from.lng + (to.lng - from.lng) * fraction,

@@ -1,5 +1,5 @@
 import type { TripSummary, Vehicle } from '../services/types';
-import { getDistanceMeters, getPoint, type Point } from './distance';
+import { getDistanceMeters, getPoint, type Coordinate } from './distance';
 import { formatMeasurement, measureDuration, type Measurement } from './units';
 import { getVehicleStatus } from './vehicleStatus';
 
@@ -20,7 +20,7 @@ interface NextStopEstimate {
 interface NextStopInputs {
   vehicle: Pick<Vehicle, 'lat' | 'lng' | 'speedKmh' | 'status' | 'lastUpdate'>;
   trip: Pick<TripSummary, 'etaNextStop'> | null | undefined;
-  nextStop: Point | null | undefined;
+  nextStop: Coordinate | null | undefined;
   serverTimeMs: number;
 }
 

@@ -1,17 +1,19 @@
 import type { Formatters } from '../hooks/useFormatters';
-import type { Vehicle } from '../services/types';
+import type { Mode } from '../services/types';
+
+export const MODE_NAMES: Record<Mode, string> = { fleet: 'Fleet', school: 'School' };
 
 /** What each mode calls a vehicle. */
 export const VEHICLE_NOUNS = {
   fleet: { singular: 'vehicle', plural: 'vehicles', title: 'Vehicle', pluralTitle: 'Vehicles' },
   school: { singular: 'bus', plural: 'buses', title: 'Bus', pluralTitle: 'Buses' },
-} as const satisfies Record<Vehicle['mode'], Record<string, string>>;
+} as const satisfies Record<Mode, Record<string, string>>;
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count}\u00A0${count === 1 ? singular : plural}`;
 }
 
-export function formatVehicleCount(count: number, mode: Vehicle['mode']): string {
+export function formatVehicleCount(count: number, mode: Mode): string {
   return formatCount(count, VEHICLE_NOUNS[mode].singular, VEHICLE_NOUNS[mode].plural);
 }
 

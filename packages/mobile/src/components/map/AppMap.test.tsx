@@ -100,7 +100,7 @@ test('draws no line with fewer than two points', async () => {
   expect(screen.queryByTestId('polyline')).not.toBeOnTheScreen();
 });
 
-test('glides a marker over the interval between its positions', async () => {
+test('animates a marker over the interval between its positions', async () => {
   await renderMap(buildMapWithBus(40.76));
   advanceTime(4000);
 

@@ -1,6 +1,7 @@
-// One animation loop per map moves every gliding marker through native commands, without renders.
+// One animation loop per map moves every animated marker through native commands, without renders.
 import { createContext } from 'react';
 
+import { interpolateCoordinate } from '../../helpers/distance';
 import { type Coordinate, getScreenDistance, STREET_ZOOM } from './projection';
 
 /** A smaller step is invisible, so it is not worth a native command. */
@@ -8,7 +9,7 @@ const MIN_STEP_POINTS = 0.25;
 
 export type PositionListener = (coordinate: Coordinate) => void;
 
-interface Glide {
+interface PositionAnimation {
   from: Coordinate;
   to: Coordinate;
   startedAtMs: number;
@@ -19,7 +20,7 @@ interface Glide {
 }
 
 export class MarkerAnimator {
-  private readonly glides = new Map<PositionListener, Glide>();
+  private readonly animations = new Map<PositionListener, PositionAnimation>();
   private zoomScale = 2 ** STREET_ZOOM;
   private isFrameRequested = false;
 
@@ -27,9 +28,9 @@ export class MarkerAnimator {
     this.zoomScale = 2 ** zoom;
   }
 
-  /** Call `listener` with positions from `from` to `to`, replacing its previous glide. */
-  startGlide(listener: PositionListener, from: Coordinate, to: Coordinate, durationMs: number) {
-    this.glides.set(listener, {
+  /** Calls `listener` with positions from `from` to `to`, replacing its previous animation. */
+  startAnimation(listener: PositionListener, from: Coordinate, to: Coordinate, durationMs: number) {
+    this.animations.set(listener, {
       from,
       to,
       durationMs,
@@ -40,34 +41,32 @@ export class MarkerAnimator {
     this.requestFrame();
   }
 
-  stopGlide(listener: PositionListener): void {
-    this.glides.delete(listener);
+  stopAnimation(listener: PositionListener): void {
+    this.animations.delete(listener);
   }
 
   private requestFrame(): void {
-    if (!this.isFrameRequested && this.glides.size > 0) {
+    if (!this.isFrameRequested && this.animations.size > 0) {
       this.isFrameRequested = true;
       requestAnimationFrame(() => {
         this.isFrameRequested = false;
-        this.advanceGlides(Date.now());
+        this.advanceAnimations(Date.now());
         this.requestFrame();
       });
     }
   }
 
-  private advanceGlides(nowMs: number): void {
-    for (const [listener, glide] of this.glides) {
-      const progress = (nowMs - glide.startedAtMs) / glide.durationMs;
-      const stepPoints = (progress - glide.emittedProgress) * glide.worldDistance * this.zoomScale;
+  private advanceAnimations(nowMs: number): void {
+    for (const [listener, animation] of this.animations) {
+      const progress = (nowMs - animation.startedAtMs) / animation.durationMs;
+      const stepPoints =
+        (progress - animation.emittedProgress) * animation.worldDistance * this.zoomScale;
       if (progress >= 1) {
-        this.glides.delete(listener);
-        listener(glide.to);
+        this.animations.delete(listener);
+        listener(animation.to);
       } else if (stepPoints >= MIN_STEP_POINTS) {
-        glide.emittedProgress = progress;
-        listener({
-          lat: glide.from.lat + (glide.to.lat - glide.from.lat) * progress,
-          lng: glide.from.lng + (glide.to.lng - glide.from.lng) * progress,
-        });
+        animation.emittedProgress = progress;
+        listener(interpolateCoordinate(animation.from, animation.to, progress));
       }
     }
   }

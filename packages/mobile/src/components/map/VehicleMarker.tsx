@@ -10,7 +10,7 @@ import { LabelMarker } from './LabelMarker';
 import { MAP_LAYERS } from './layers';
 import { SELECTED_VEHICLE_DIAMETER, TOUCH_TARGET_SIZE, VEHICLE_DIAMETER } from './markerSizes';
 import { type Coordinate, toLatLng } from './projection';
-import { useGlide } from './useGlide';
+import { usePositionAnimation } from './usePositionAnimation';
 import { ViewMarker } from './ViewMarker';
 
 const CENTER = TOUCH_TARGET_SIZE / 2;
@@ -48,14 +48,14 @@ export function VehicleMarker({
   const diameter = isSelected ? SELECTED_VEHICLE_DIAMETER : VEHICLE_DIAMETER;
   const arrowRef = useRef<MarkerHandle>(null);
   const labelRef = useRef<MarkerHandle>(null);
-  // Later positions are sent as commands. A changed prop would jump ahead of the glide.
+  // Later positions are sent as commands. A changed prop would jump ahead of the animation.
   const [initialCoordinate] = useState(coordinate);
 
   const moveMarkers = useCallback((position: Coordinate) => {
     arrowRef.current?.setCoordinates(toLatLng(position));
     labelRef.current?.setCoordinates(toLatLng(position));
   }, []);
-  useGlide(coordinate, isAnimated, moveMarkers);
+  usePositionAnimation(coordinate, isAnimated, moveMarkers);
 
   return (
     <>

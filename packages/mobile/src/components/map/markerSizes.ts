@@ -19,7 +19,7 @@ function getCharacterWidth(character: string): number {
   return /[A-LN-VX-Z]/.test(character) ? 8.4 : 11;
 }
 
-/** Return an upper estimate of the width of a label in the caption font. Longer text is truncated. */
+/** Returns an upper estimate of the width of a label in the caption font. Longer text is truncated. */
 export function getLabelWidth(text: string): number {
   const textWidth = [...text].reduce((sum, character) => sum + getCharacterWidth(character), 0);
   return Math.min(MAX_LABEL_WIDTH, Math.ceil(textWidth) + LABEL_PADDING);

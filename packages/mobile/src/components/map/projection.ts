@@ -1,5 +1,5 @@
 // Web Mercator arithmetic. Cameras are computed here so that they match on every platform.
-import type { Point as Coordinate } from '../../helpers/distance';
+import type { Coordinate } from '../../helpers/distance';
 import type { Camera, LatLng, Region } from '../../platform/map/types';
 
 export type { Coordinate };
@@ -38,7 +38,7 @@ export function toCoordinates(points: LinePoints): Coordinate[] {
   return points.map(([lat = 0, lng = 0]) => ({ lat, lng }));
 }
 
-/** Return the position in points from the world's north-west corner at `zoom`. */
+/** Returns the position in points from the world's north-west corner at `zoom`. */
 export function projectCoordinate({ lat, lng }: Coordinate, zoom: number): Point {
   const worldSize = WORLD_SIZE_POINTS * 2 ** zoom;
   const clampedLat = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
@@ -58,7 +58,7 @@ export function unprojectPoint({ x, y }: Point, zoom: number): Coordinate {
   };
 }
 
-/** Return the closest camera, up to `maxZoom`, that shows all `coordinates` within `size`. */
+/** Returns the closest camera, up to `maxZoom`, that shows all `coordinates` within `size`. */
 export function getFittingCamera(
   coordinates: readonly Coordinate[],
   size: Size,
@@ -103,7 +103,7 @@ export function getCameraViewport({ center, zoom }: Camera, size: Size): Viewpor
   return { center: { lat: center.latitude, lng: center.longitude }, zoom, size };
 }
 
-/** Return the corners of the viewport, extended on every side by `marginPoints`. */
+/** Returns the corners of the viewport, extended on every side by `marginPoints`. */
 export function getViewportBounds({ center, zoom, size }: Viewport, marginPoints = 0) {
   const { x, y } = projectCoordinate(center, zoom);
   const halfWidth = size.width / 2 + marginPoints;
@@ -114,7 +114,7 @@ export function getViewportBounds({ center, zoom, size }: Viewport, marginPoints
   };
 }
 
-/** Return the distance in points between two coordinates on a map at `zoom`. */
+/** Returns the distance in points between two coordinates on a map at `zoom`. */
 export function getScreenDistance(from: Coordinate, to: Coordinate, zoom: number): number {
   const start = projectCoordinate(from, zoom);
   const end = projectCoordinate(to, zoom);

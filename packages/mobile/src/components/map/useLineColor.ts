@@ -10,7 +10,7 @@ function lightenColor(hexColor: string, whiteFraction: number): string {
   });
 }
 
-/** Return a route's `#RRGGBB` colour, lightened over the dark map and over satellite imagery. */
+/** Returns a route's `#RRGGBB` colour, lightened over the dark map and over satellite imagery. */
 export function useLineColor(color: string): string {
   const isDarkTheme = useTheme().isDark;
   const isSatellite = useSettings().settings.mapType === 'satellite';

@@ -17,7 +17,7 @@ export interface StopLineItem {
 }
 
 /** What the socket says about an active trip. It can be up to 10 s newer than the stop events. */
-export interface LiveProgress {
+interface LiveProgress {
   nextStopIndex: number | null;
   nextArrivalMs: number | null;
   isOffline: boolean;

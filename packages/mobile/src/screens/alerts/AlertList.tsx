@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { SectionHeader } from '../../components/SectionHeader';
+import { groupItems } from '../../helpers/collections';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getAlertDate } from '../../services/alerts/alertCache';
 import type { Alert } from '../../services/types';
@@ -22,17 +23,11 @@ interface ListItem {
 }
 
 function insertDayHeaders(alerts: Alert[]): ListItem[] {
-  const items: ListItem[] = [];
-  let previousDate = '';
-  for (const alert of alerts) {
-    const date = getAlertDate(alert.createdAt);
-    if (date !== previousDate) {
-      items.push({ type: 'dayHeader', key: date, alert });
-    }
-    items.push({ type: 'alert', key: alert.id, alert });
-    previousDate = date;
-  }
-  return items;
+  const alertsByDate = groupItems(alerts, alert => getAlertDate(alert.createdAt));
+  return [...alertsByDate].flatMap(([date, dayAlerts]): ListItem[] => [
+    { type: 'dayHeader', key: date, alert: dayAlerts[0] },
+    ...dayAlerts.map((alert): ListItem => ({ type: 'alert', key: alert.id, alert })),
+  ]);
 }
 
 interface AlertListProps {

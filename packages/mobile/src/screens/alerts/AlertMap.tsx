@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppMap } from '../../components/map/AppMap';
 import { PinMarker } from '../../components/map/PinMarker';
 import { RouteLine } from '../../components/map/RouteLine';
-import type { Point } from '../../helpers/distance';
+import type { Coordinate } from '../../helpers/distance';
 import { useRoute } from '../../hooks/useRoute';
 import type { Alert } from '../../services/types';
 import { radii, useTheme } from '../../theme';
@@ -18,7 +18,7 @@ const PIN_LABELS: Partial<Record<Alert['type'], string>> = {
 const METERS_PER_DEGREE_LATITUDE = 111_320;
 
 /** Widens the view by the distance from the route, so that the route's line is in it. */
-function getVisibleCoordinates(center: Point, radiusMeters: number | undefined): Point[] {
+function getVisibleCoordinates(center: Coordinate, radiusMeters: number | undefined): Coordinate[] {
   if (radiusMeters === undefined) {
     return [center];
   }

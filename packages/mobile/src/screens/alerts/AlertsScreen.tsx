@@ -53,12 +53,12 @@ export function AlertsScreen() {
 
   const renderFooter = () => {
     if (query.error && (query.hasNextPage || !query.data)) {
-      const retry = query.data ? loadNextPage : () => void query.refetch();
+      const retryRequest = query.data ? loadNextPage : () => void query.refetch();
       return (
         <View style={styles.footer}>
           <Notice
             message="There may be more alerts than this phone has saved."
-            action={{ label: 'Retry', onPress: retry }}
+            action={{ label: 'Retry', onPress: retryRequest }}
           />
         </View>
       );

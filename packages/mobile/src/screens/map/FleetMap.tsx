@@ -63,7 +63,7 @@ export function FleetMap({ height }: FleetMapProps) {
   const sheetPosition = useSharedValue(0);
   const [isSheetRaised, setIsSheetRaised] = useState(false);
 
-  const restSheet = useCallback(() => {
+  const resetSheet = useCallback(() => {
     Keyboard.dismiss();
     sheetRef.current?.snapToIndex(SHEET_INDEXES.resting);
   }, []);
@@ -72,19 +72,19 @@ export function FleetMap({ height }: FleetMapProps) {
     (vehicleId: string) => {
       selectVehicle(vehicleId);
       camera.followVehicle(vehicleId);
-      restSheet();
+      resetSheet();
     },
-    [camera, restSheet, selectVehicle],
+    [camera, resetSheet, selectVehicle],
   );
 
   const openCluster = useCallback(
     (vehicleIds: string[]) => {
       if (!camera.expandCluster(vehicleIds)) {
         selectGroup(vehicleIds);
-        restSheet();
+        resetSheet();
       }
     },
-    [camera, restSheet, selectGroup],
+    [camera, resetSheet, selectGroup],
   );
 
   const getOverview = () =>

@@ -82,7 +82,7 @@ export function useMapCamera(
         stopFollowing();
         mapRef.current?.fitCoordinates(coordinates);
       },
-      /** Zoom in on a cluster. If that would not separate it, only centre it and return false. */
+      /** Zooms in on a cluster. If that would not separate it, only centres it and returns false. */
       expandCluster(vehicleIds: readonly string[]): boolean {
         const positions = vehicleIds.flatMap(vehicleId => getPosition(vehicleId) ?? []);
         const [first] = positions;

@@ -16,7 +16,7 @@ const RESTING_SHEET_HEIGHT = 272;
 const SHORT_SCREEN = { maxHeight: 680, listSheetHeight: 184 };
 const MAX_RESTING_SHEET_FRACTION = 0.55;
 
-/** Divide the screen's `height` between the controls, the visible map and the sheet. */
+/** Divides the screen's `height` between the controls, the visible map and the sheet. */
 export function useMapLayout(height: number, isListShown: boolean) {
   const safeAreaTop = useSafeAreaInsets().top;
   const sheetScale = (1 + Math.max(1, useWindowDimensions().fontScale)) / 2;

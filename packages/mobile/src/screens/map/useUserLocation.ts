@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useToast } from '../../components/Toast';
-import type { Point } from '../../helpers/distance';
+import type { Coordinate } from '../../helpers/distance';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSettings } from '../../hooks/useSettings';
 import type { LocationPermission } from '../../platform/location/types';
@@ -32,8 +32,8 @@ export function useUserLocation() {
     return () => subscription.remove();
   }, [isAnswered, isEnabled, location]);
 
-  /** Return the phone's position, or tell the user why there is none. */
-  async function findPosition(): Promise<Point | null> {
+  /** Returns the phone's position, or tells the user why there is none. */
+  async function findPosition(): Promise<Coordinate | null> {
     const result = await location.getCurrentPosition();
     setPermission(result.status);
     setIsBannerDismissed(false);
@@ -53,7 +53,10 @@ export function useUserLocation() {
 }
 
 /** Calls `onPosition` once with the phone's position, unless `isEnabled` turns false first. */
-export function useInitialUserPosition(isEnabled: boolean, onPosition: (position: Point) => void) {
+export function useInitialUserPosition(
+  isEnabled: boolean,
+  onPosition: (position: Coordinate) => void,
+) {
   const { location } = usePlatform();
 
   useEffect(() => {

@@ -4,9 +4,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { MODE_NAMES } from '../../helpers/wording';
 import { useMode } from '../../hooks/useMode';
 import { useSettings } from '../../hooks/useSettings';
-import { MODE_NAMES } from '../auth/organizationWording';
 import { ChoiceRow } from './ChoiceRow';
 import { NotificationSettings } from './NotificationSettings';
 

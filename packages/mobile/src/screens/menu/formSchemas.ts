@@ -23,14 +23,14 @@ const phoneSchema = Joi.string()
   })
   .messages({ 'any.invalid': 'Enter 6 to 20 digits, with an optional + at the start.' });
 
-export interface ProfileValues {
+interface ProfileValues {
   name: string;
   phone: string;
 }
 
 export const profileSchema = Joi.object<ProfileValues>({ name: nameSchema, phone: phoneSchema });
 
-export interface OrganizationValues {
+interface OrganizationValues {
   name: string;
   contactPhone: string;
   logoText: string;

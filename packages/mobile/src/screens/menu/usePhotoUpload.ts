@@ -15,7 +15,7 @@ import { getProfilePhotoQuery, uploadProfilePhoto } from '../../services/profile
 
 export const UPLOAD_FAILURE_MESSAGE = 'The photo didn’t upload, so nothing has changed.';
 
-const SOURCE_PROBLEMS = {
+const SOURCE_ERRORS = {
   camera: {
     denied: 'Waybell isn’t allowed to use the camera.',
     unavailable: 'The camera isn’t available on this phone.',
@@ -63,7 +63,7 @@ export function usePhotoUpload() {
     } else if (result.status === 'picked') {
       upload.mutate(result.photo);
     } else if (result.status !== 'cancelled') {
-      const { alternative, [result.status]: message } = SOURCE_PROBLEMS[source];
+      const { alternative, [result.status]: message } = SOURCE_ERRORS[source];
       const onPress = () => void pickAndUploadPhoto(alternative.source);
       showToast({ message, action: { label: alternative.label, onPress } });
     }

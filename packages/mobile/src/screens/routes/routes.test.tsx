@@ -44,7 +44,7 @@ describe('the Routes list', () => {
 });
 
 describe('the Route Monitor', () => {
-  const secondTrip = () =>
+  const buildSecondTrip = () =>
     buildActiveTrip({ id: 'second-trip', vehicleId: 'bus-6', etaNextStop: getTimestamp('07:50') });
   const schedules: Schedule[] = STOPS.map((stop, stopIndex) => ({
     id: `schedule-${stopIndex}`,
@@ -67,7 +67,7 @@ describe('the Route Monitor', () => {
         buildRouteBus(),
         buildRouteBus({ id: 'bus-30', label: 'Bus 30', routeId: null, routeIds: [] }),
       ],
-      trips: [buildActiveTrip(), secondTrip()],
+      trips: [buildActiveTrip(), buildSecondTrip()],
       handlers: { 'GET /schedules': () => schedules },
       ...options,
     });
@@ -80,7 +80,7 @@ describe('the Route Monitor', () => {
       row => row.props.accessibilityLabel.split(',')[0],
     );
   const buildOvertakingUpdate = () => ({
-    trips: [{ ...secondTrip(), version: 2, etaNextStop: getTimestamp('07:43') }],
+    trips: [{ ...buildSecondTrip(), version: 2, etaNextStop: getTimestamp('07:43') }],
   });
 
   test.each(['Buses: 3', 'Stops: 3', 'Schedules: 1'])('shows the count "%s"', async label => {

@@ -1,4 +1,5 @@
 import { groupItems } from '../../helpers/collections';
+import { compareSortKeys } from '../../helpers/sorting';
 import type { Schedule } from '../../services/types';
 
 export interface TimetableRun {
@@ -28,7 +29,7 @@ export function groupSchedulesByRun(schedules: readonly Schedule[]): TimetableRu
       stopTimes,
     };
   });
-  return runs.sort((first, second) => first.startTime.localeCompare(second.startTime));
+  return runs.sort((first, second) => compareSortKeys(first.startTime, second.startTime));
 }
 
 /** Moves the runs that ended before clockTime (HH:mm) to the end, so the list starts at the present. */

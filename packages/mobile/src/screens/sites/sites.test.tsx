@@ -33,10 +33,16 @@ async function openSites(options?: MorningOptions) {
   return app;
 }
 
-test("shows the address and counts only the current mode's vehicles", async () => {
+test('shows the address', async () => {
   await openSites();
 
-  expect(getRow('North Depot')).toHaveTextContent(/100 Main Street.*1 bus/);
+  expect(getRow('North Depot')).toHaveTextContent(/100 Main Street/);
+});
+
+test("counts only the current mode's vehicles", async () => {
+  await openSites();
+
+  expect(getRow('North Depot')).toHaveTextContent(/1 bus/);
 });
 
 test('hides a site that has only vehicles of the other mode', async () => {

@@ -142,15 +142,21 @@ test('stops refetching behind another screen', async () => {
   expect(server.getRequests('GET /stops/lincoln/arrivals')).toHaveLength(1);
 });
 
-test('keeps the routes and explains the missing arrivals while offline', async () => {
-  const { setIsOnline } = await renderMorning();
-  await setIsOnline(false);
+describe('while offline', () => {
+  beforeEach(async () => {
+    const { setIsOnline } = await renderMorning();
+    await setIsOnline(false);
+    await navigateTo('StopDetail', { stopId: 'lincoln' });
+    await advanceTime(8000);
+  });
 
-  await navigateTo('StopDetail', { stopId: 'lincoln' });
-  await advanceTime(8000);
+  test('explains the missing arrivals', () => {
+    expect(screen.getByText('Waybell needs a connection to load arrivals.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Waybell needs a connection to load arrivals.')).toBeOnTheScreen();
-  expect(screen.getByText('Maple Loop')).toBeOnTheScreen();
+  test('keeps the routes', () => {
+    expect(screen.getByText('Maple Loop')).toBeOnTheScreen();
+  });
 });
 
 test('says so when the stop no longer exists', async () => {

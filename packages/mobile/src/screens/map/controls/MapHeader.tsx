@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { VEHICLE_NOUNS } from '../../../helpers/wording';
+import { MODE_NAMES, VEHICLE_NOUNS } from '../../../helpers/wording';
 import { useMode } from '../../../hooks/useMode';
 import { useSettings } from '../../../hooks/useSettings';
 import { spacing } from '../../../theme';
 
 const MODE_OPTIONS = [
-  { value: 'fleet', label: 'Fleet', icon: Truck },
-  { value: 'school', label: 'School', icon: School },
+  { value: 'fleet', label: MODE_NAMES.fleet, icon: Truck },
+  { value: 'school', label: MODE_NAMES.school, icon: School },
 ] as const;
 
 interface MapHeaderProps {

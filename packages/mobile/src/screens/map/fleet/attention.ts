@@ -17,7 +17,7 @@ function isUnderWay(trip: TripSummary | undefined): trip is TripSummary {
   return trip !== undefined && trip.routeId !== null && trip.nextStopIndex !== 0;
 }
 
-/** Return how long the vehicle has stood still on a route, or null if that is not unusual. */
+/** Returns how long the vehicle has stood still on a route, or null if that is not unusual. */
 export function getLongStopMs(
   vehicle: Vehicle,
   trip: TripSummary | undefined,

@@ -4,7 +4,7 @@ import { getServerTime } from '../../../services/serverClock';
 import type { Route, Vehicle } from '../../../services/types';
 import { buildSnapshot, type FleetFilter, matchesFilter } from './snapshots';
 
-/** Return what the camera fits: the filtered vehicles and the filtered route's line. */
+/** Returns what the camera fits: the filtered vehicles and the filtered route's line. */
 export function getOverviewCoordinates(
   vehicles: readonly Vehicle[],
   filter: FleetFilter,

@@ -1,3 +1,4 @@
+import { servesRoute } from '../../../helpers/routeVehicles';
 import { getVehicleStatus } from '../../../helpers/vehicleStatus';
 import type { Mode, Vehicle, VehicleStatus } from '../../../services/types';
 import { type AttentionInputs, type AttentionReason, getAttentionReason } from './attention';
@@ -32,12 +33,12 @@ export function matchesFilter(
 ): boolean {
   return (
     vehicle.mode === mode &&
-    (routeId === null || vehicle.routeId === routeId || vehicle.routeIds.includes(routeId)) &&
+    (routeId === null || servesRoute(vehicle, routeId)) &&
     (statuses.length === 0 || statuses.includes(status))
   );
 }
 
-/** Count the vehicles of each status, as if `filter` selected every status. */
+/** Counts the vehicles of each status, as if `filter` selected every status. */
 export function countByStatus(
   snapshots: readonly VehicleSnapshot[],
   filter: FleetFilter,

@@ -10,7 +10,7 @@ const SAMPLE_INTERVAL_MS = 1000;
 
 const selectNothing = () => null;
 
-/** Sample the fleet every second while the screen is focused, and at once when records load. */
+/** Samples the fleet every second while the screen is focused, and at once when records load. */
 export function useFleetSampler(
   vehicleCount: number | undefined,
   sosVehicleIds: ReadonlySet<string | null>,

@@ -25,7 +25,7 @@ function createSelectionGetter<Selection>(
 }
 
 /**
- * Return `select` of the latest sample, and re-render only when the result differs by value.
+ * Returns `select` of the latest sample, and re-renders only when the result differs by value.
  * Samples are skipped while `isFrozen` returns true. Both functions must be stable.
  */
 export function useFleetSelector<Selection>(

@@ -2,6 +2,7 @@ import { memo, useCallback } from 'react';
 
 import { RouteLine } from '../../../components/map/RouteLine';
 import { StopMarker } from '../../../components/map/StopMarker';
+import { getRecords } from '../../../helpers/collections';
 import { useRoutesById } from '../../../hooks/useRoutesById';
 import { useStopsById } from '../../../hooks/useStopsById';
 import type { Mode } from '../../../services/types';
@@ -61,11 +62,11 @@ export const RouteLayer = memo(function RouteLayer({
       [filterRouteId, mode, selectedVehicleId],
     ),
   );
-  const routes = routeIds.flatMap(routeId => routesById.get(routeId) ?? []);
+  const routes = getRecords(routeIds, routesById);
   const highlightedRoute = routes.find(route => route.id === highlightedRouteId);
   // A loop visits a stop twice.
   const stopIds = [...new Set(highlightedRoute?.stopIds)].sort();
-  const stops = stopIds.flatMap(stopId => stopsById.get(stopId) ?? []);
+  const stops = getRecords(stopIds, stopsById);
   const networkEmphasis = routes.length > MAX_FULL_WIDTH_ROUTE_COUNT ? 'thin' : 'normal';
   const otherEmphasis = highlightedRoute ? 'faded' : networkEmphasis;
 

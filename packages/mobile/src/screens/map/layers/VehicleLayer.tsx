@@ -8,7 +8,7 @@ import { matchesFilter, type VehicleSnapshot } from '../fleet/snapshots';
 import { useFleetSelector } from '../fleet/useFleetSelector';
 import { buildMarkers } from './buildMarkers';
 import { ClusterMarker } from './ClusterMarker';
-import { LiveVehicleMarker } from './LiveVehicleMarker';
+import { FleetVehicleMarker } from './FleetVehicleMarker';
 
 interface VehicleLayerProps {
   sampler: FleetSampler;
@@ -49,7 +49,7 @@ export const VehicleLayer = memo(function VehicleLayer({
         onPress={onClusterPress}
       />
     ) : (
-      <LiveVehicleMarker
+      <FleetVehicleMarker
         key={marker.key}
         vehicleId={marker.vehicleId}
         status={marker.status}

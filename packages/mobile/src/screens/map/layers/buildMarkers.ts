@@ -7,7 +7,7 @@ import { type LabelPlacement, type LabelRequest, placeLabels } from './placeLabe
 
 const MAX_LABELLED_CLUSTER_SIZE = 3;
 
-export interface VehicleMarkerModel {
+interface VehicleMarkerModel {
   type: 'vehicle';
   key: string;
   vehicleId: string;
@@ -27,7 +27,7 @@ export interface ClusterMarkerModel {
   label: { text: string; placement: LabelPlacement } | null;
 }
 
-export type MarkerModel = VehicleMarkerModel | ClusterMarkerModel;
+type MarkerModel = VehicleMarkerModel | ClusterMarkerModel;
 
 function getSoleMember({ members }: MarkerGroup): VehicleSnapshot | undefined {
   return members.length === 1 ? members[0] : undefined;

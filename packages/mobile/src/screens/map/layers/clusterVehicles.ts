@@ -25,7 +25,7 @@ function getClusterRadiusPoints(vehicleCount: number): number {
   return vehicleCount <= 150 ? 44 : 68;
 }
 
-/** Group the vehicles in and near the viewport. The selected vehicle is always on its own. */
+/** Groups the vehicles in and near the viewport. The selected vehicle is always on its own. */
 export function clusterVehicles(
   snapshots: readonly VehicleSnapshot[],
   viewport: Viewport,

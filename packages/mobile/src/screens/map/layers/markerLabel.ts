@@ -20,7 +20,7 @@ export function isCritical({ attentionReason }: VehicleSnapshot): boolean {
   return attentionReason === 'sos' || attentionReason === 'late';
 }
 
-/** Return "Bus 9", "Bus 9 · late", "Bus 9 · SOS" or "Bus 9 · offline". */
+/** Returns "Bus 9", "Bus 9 · late", "Bus 9 · SOS" or "Bus 9 · offline". */
 export function getMarkerLabel({ vehicle, status, attentionReason }: VehicleSnapshot): string {
   return joinDetails(
     shortenName(vehicle.label),

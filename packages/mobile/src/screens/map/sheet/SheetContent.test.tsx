@@ -20,7 +20,7 @@ function buildLateTrip(vehicleId: string, delayMinutes: number) {
   return buildTripSummary({ vehicleId, delaySeconds: delayMinutes * 60 });
 }
 
-async function search(text: string) {
+async function typeSearchText(text: string) {
   fireEvent.changeText(screen.getByLabelText(/^Search/), text);
   await advanceTime(500);
 }
@@ -105,7 +105,7 @@ describe('vehicle search', () => {
     const vehicles = [buildVehicle({ label: 'Bus 7', ...busDetails }), buildVehicle()];
     await renderApp({ routes: [route], vehicles });
 
-    await search(searchText);
+    await typeSearchText(searchText);
 
     expect(getListedLabels()).toEqual(['Bus 7']);
   });
@@ -114,7 +114,7 @@ describe('vehicle search', () => {
     await renderApp({ vehicles: buildBuses(1) });
     fireEvent.press(screen.getByLabelText('Offline 0'));
 
-    await search('bus 1');
+    await typeSearchText('bus 1');
 
     expect(getListedLabels()).toEqual(['Bus 1']);
   });
@@ -143,7 +143,7 @@ describe('student search', () => {
   test('answers with the last scan', async () => {
     await renderWithAttendance([buildScan('boarded', 'Elm Park'), buildScan('alighted', 'School')]);
 
-    await search('s-1042');
+    await typeSearchText('s-1042');
 
     expect(screen.getByText('Alighted from Bus 1 · School')).toBeOnTheScreen();
   });
@@ -151,7 +151,7 @@ describe('student search', () => {
   test('says that no scan was recorded', async () => {
     await renderWithAttendance([]);
 
-    await search('S-1042');
+    await typeSearchText('S-1042');
 
     expect(screen.getByText('No scan recorded today')).toBeOnTheScreen();
   });
@@ -159,7 +159,7 @@ describe('student search', () => {
   test('does not present a failed request as a missing scan', async () => {
     await renderWithAttendance(createErrorResponse(400, 'validation_error'));
 
-    await search('S-1042');
+    await typeSearchText('S-1042');
 
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.queryByText('No scan recorded today')).not.toBeOnTheScreen();
@@ -168,7 +168,7 @@ describe('student search', () => {
   test('does not store the student reference on the phone', async () => {
     const { platform } = await renderWithAttendance([buildScan('boarded', 'Elm Park')]);
 
-    await search('S-1042');
+    await typeSearchText('S-1042');
 
     expect(JSON.stringify([...platform.storage.values])).not.toContain('S-1042');
   });
@@ -179,7 +179,7 @@ describe('student search', () => {
       settings: { defaultMode: 'fleet' },
     });
 
-    await search('S-1042');
+    await typeSearchText('S-1042');
 
     expect(server.getRequests('GET /attendance')).toEqual([]);
   });

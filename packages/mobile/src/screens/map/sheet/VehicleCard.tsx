@@ -10,7 +10,7 @@ import { RouteBadge } from '../../../components/RouteBadge';
 import { StatRow } from '../../../components/StatRow';
 import { StatTile } from '../../../components/StatTile';
 import { estimateNextStop, measureCountdown } from '../../../helpers/eta';
-import { measureAge } from '../../../helpers/units';
+import { measureAge, NO_MEASUREMENT } from '../../../helpers/units';
 import { VEHICLE_NOUNS } from '../../../helpers/wording';
 import { spacing } from '../../../theme';
 import { describeProgress, getVehicleAppearance } from './describeVehicle';
@@ -18,7 +18,6 @@ import { PanelHeader } from './PanelHeader';
 import { useVehicleState } from './useVehicleState';
 
 const CLOCK_INTERVAL_MS = 1000;
-const NO_MEASUREMENT = { value: '–' };
 
 interface VehicleCardProps {
   vehicleId: string;

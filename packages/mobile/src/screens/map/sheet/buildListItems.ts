@@ -20,7 +20,7 @@ export function buildSection(title: string, snapshots: readonly VehicleSnapshot[
     : [{ title, count: snapshots.length }, ...snapshots.map(({ vehicle }) => vehicle.id)];
 }
 
-/** Return section headers and vehicle ids, with the vehicles that need attention first. */
+/** Returns section headers and vehicle ids, with the vehicles that need attention first. */
 export function buildListItems(snapshots: readonly VehicleSnapshot[]): ListItem[] {
   const needingAttention: VehicleSnapshot[] = [];
   const onTheRoad: VehicleSnapshot[] = [];

@@ -3,7 +3,7 @@ import type { Route, Vehicle } from '../../../services/types';
 import type { VehicleSnapshot } from '../fleet/snapshots';
 
 /**
- * Return a search over labels, plates, drivers and route names, with label matches first. It
+ * Returns a search over labels, plates, drivers and route names, with label matches first. It
  * normalizes each distinct text once, not on every keystroke.
  */
 export function createVehicleSearch(routesById: ReadonlyMap<string, Route>) {

@@ -42,7 +42,7 @@ function getBadge(state: VehicleState): { label: string; tone: Tone } {
   return isParked ? { label: 'Parked', tone: 'neutral' } : VEHICLE_STATUS_STYLES[status];
 }
 
-/** Return a lower-case phrase for a vehicle that is silent or standing, such as "stopped for 6 min". */
+/** Returns a lower-case phrase for a vehicle that is silent or standing, such as "stopped for 6 min". */
 function describeInactivity(state: VehicleState): string | null {
   const { vehicle, trip, serverTimeMs, formatters } = state;
   if (vehicle.lastUpdate === null) {
@@ -61,7 +61,7 @@ function describeInactivity(state: VehicleState): string | null {
   return null;
 }
 
-/** Return the phrase that follows the route name in a list row. */
+/** Returns the phrase that follows the route name in a list row. */
 export function describeActivity(state: VehicleState): string {
   const inactivity = describeInactivity(state);
   const arrival = estimateNextStop(state)?.arrival;
@@ -72,7 +72,7 @@ export function describeActivity(state: VehicleState): string {
   return countdown.unit ? `ETA\u00A0${formatMeasurement(countdown)}` : 'arriving';
 }
 
-/** Return the line beside the badge on the card. */
+/** Returns the line beside the badge on the card. */
 export function describeProgress(state: VehicleState): string {
   const inactivity = describeInactivity(state);
   if (inactivity !== null) {

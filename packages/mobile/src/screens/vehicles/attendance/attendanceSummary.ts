@@ -2,14 +2,14 @@ import { groupItems } from '../../../helpers/collections';
 import { joinDetails } from '../../../helpers/wording';
 import type { Attendance } from '../../../services/types';
 
-export interface AttendanceSummary {
+interface AttendanceSummary {
   boardedCount: number;
   alightedCount: number;
   /** Students whose latest scan is a boarding. This does not prove that they are on the bus. */
   refsWithoutExit: Set<string>;
 }
 
-export interface StopScans {
+interface StopScans {
   key: string;
   stopName: string;
   /** "4 on · 1 off" */

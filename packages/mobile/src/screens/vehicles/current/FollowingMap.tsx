@@ -7,7 +7,7 @@ import { AppMap, type AppMapHandle } from '../../../components/map/AppMap';
 import { LabelMarker } from '../../../components/map/LabelMarker';
 import type { MapPadding } from '../../../components/map/types';
 import { VehicleMarker } from '../../../components/map/VehicleMarker';
-import type { Point } from '../../../helpers/distance';
+import type { Coordinate } from '../../../helpers/distance';
 import { VEHICLE_NOUNS } from '../../../helpers/wording';
 import type { VehicleProgress } from '../../../hooks/useVehicleProgress';
 import { useTrip } from '../../../services/trips';
@@ -21,7 +21,7 @@ const STOP_LABEL_OFFSET = 24;
 
 interface FollowingMapProps {
   vehicle: Vehicle;
-  position: Point;
+  position: Coordinate;
   progress: VehicleProgress;
   route: Route | undefined;
   padding: MapPadding;

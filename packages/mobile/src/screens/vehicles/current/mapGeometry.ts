@@ -1,17 +1,24 @@
 import type { LinePoints } from '../../../components/map/projection';
 import { toCoordinates } from '../../../components/map/projection';
-import { getDistanceMeters, interpolatePoint, type Point } from '../../../helpers/distance';
+import {
+  getDistanceMeters,
+  interpolateCoordinate,
+  type Coordinate,
+} from '../../../helpers/distance';
 
 // Leaves room around the next stop for its label.
 const NEXT_STOP_MARGIN_FACTOR = 1.4;
 
 /** Coordinates whose bounds are centred on the vehicle and contain its next stop. */
-export function getFollowCoordinates(position: Point, nextStop: Point | undefined): Point[] {
+export function getFollowCoordinates(
+  position: Coordinate,
+  nextStop: Coordinate | undefined,
+): Coordinate[] {
   if (!nextStop) {
     return [position];
   }
   return [-NEXT_STOP_MARGIN_FACTOR, NEXT_STOP_MARGIN_FACTOR].map(fraction =>
-    interpolatePoint(position, nextStop, fraction),
+    interpolateCoordinate(position, nextStop, fraction),
   );
 }
 
@@ -26,7 +33,7 @@ export function splitLine(
     const end = points[index + 1] ?? start;
     const segmentMeters = getDistanceMeters(start, end);
     if (remainingMeters < segmentMeters) {
-      const { lat, lng } = interpolatePoint(start, end, remainingMeters / segmentMeters);
+      const { lat, lng } = interpolateCoordinate(start, end, remainingMeters / segmentMeters);
       return {
         travelled: [...line.slice(0, index + 1), [lat, lng]],
         remaining: [[lat, lng], ...line.slice(index + 1)],

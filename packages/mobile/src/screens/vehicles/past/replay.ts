@@ -2,15 +2,15 @@ import type { LinePoints } from '../../../components/map/projection';
 import {
   getBearingDeg,
   getDistanceMeters,
-  interpolatePoint,
-  type Point,
+  interpolateCoordinate,
+  type Coordinate,
 } from '../../../helpers/distance';
 
 // Shorter segments are GPS noise around a parked vehicle, and their bearing is random.
 const MIN_HEADING_SEGMENT_METERS = 5;
 const MIN_MOVING_SPEED_KMH = 3;
 
-export interface TracePoint extends Point {
+interface TracePoint extends Coordinate {
   timeMs: number;
   /** The heading and mean speed from this point to the next. */
   headingDeg: number;
@@ -61,7 +61,7 @@ export function getReplayFrame(
   }
   const next = points[nextIndex];
   const position = next
-    ? interpolatePoint(point, next, (timeMs - point.timeMs) / (next.timeMs - point.timeMs))
+    ? interpolateCoordinate(point, next, (timeMs - point.timeMs) / (next.timeMs - point.timeMs))
     : point;
   return {
     ...point,

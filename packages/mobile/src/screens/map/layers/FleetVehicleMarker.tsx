@@ -6,7 +6,7 @@ import { useVehicle } from '../../../hooks/useVehicle';
 import type { VehicleStatus } from '../../../services/types';
 import type { LabelPlacement } from './placeLabels';
 
-interface LiveVehicleMarkerProps {
+interface FleetVehicleMarkerProps {
   vehicleId: string;
   status: VehicleStatus;
   label: string;
@@ -17,7 +17,7 @@ interface LiveVehicleMarkerProps {
 }
 
 /** Subscribes to its own vehicle, so that a position re-renders no other marker. */
-export const LiveVehicleMarker = memo(function LiveVehicleMarker({
+export const FleetVehicleMarker = memo(function FleetVehicleMarker({
   vehicleId,
   status,
   label,
@@ -25,7 +25,7 @@ export const LiveVehicleMarker = memo(function LiveVehicleMarker({
   labelPlacement,
   isSelected,
   onPress,
-}: LiveVehicleMarkerProps) {
+}: FleetVehicleMarkerProps) {
   const vehicle = useVehicle(vehicleId);
   const coordinate = vehicle && getPoint(vehicle);
   if (!coordinate) {

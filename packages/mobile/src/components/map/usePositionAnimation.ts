@@ -4,17 +4,21 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MarkerAnimatorContext, type PositionListener } from './MarkerAnimator';
 import { type Coordinate, getScreenDistance, STREET_ZOOM } from './projection';
 
-const MIN_GLIDE_MS = 500;
+const MIN_ANIMATION_MS = 500;
 /** Bounds how far a marker trails its vehicle when the tracker reports rarely. */
-const MAX_GLIDE_MS = 5000;
-/** About 2 km. A longer move is a relocation, and gliding would invent a path for it. */
-const MAX_GLIDE_POINTS_AT_STREET_ZOOM = 550;
+const MAX_ANIMATION_MS = 5000;
+/** About 2 km. A longer move is a relocation, and an animation would invent a path for it. */
+const MAX_ANIMATION_POINTS_AT_STREET_ZOOM = 550;
 
 /**
- * Call `onMove` with positions that lead to `target`. A glide lasts as long as the interval
+ * Calls `onMove` with positions that lead to `target`. An animation lasts as long as the interval
  * between the last two targets, so a vehicle that reports regularly moves without pauses.
  */
-export function useGlide(target: Coordinate, isAnimated: boolean, onMove: PositionListener): void {
+export function usePositionAnimation(
+  target: Coordinate,
+  isAnimated: boolean,
+  onMove: PositionListener,
+): void {
   const animator = useContext(MarkerAnimatorContext);
   const isMotionReduced = useReducedMotion();
   const positionRef = useRef(target);
@@ -36,14 +40,14 @@ export function useGlide(target: Coordinate, isAnimated: boolean, onMove: Positi
     if (distance === 0) {
       return;
     }
-    if (!isAnimated || isMotionReduced || distance > MAX_GLIDE_POINTS_AT_STREET_ZOOM) {
+    if (!isAnimated || isMotionReduced || distance > MAX_ANIMATION_POINTS_AT_STREET_ZOOM) {
       moveTo({ lat, lng });
       return;
     }
-    const durationMs = Math.max(MIN_GLIDE_MS, Math.min(MAX_GLIDE_MS, intervalMs));
-    animator.startGlide(moveTo, positionRef.current, { lat, lng }, durationMs);
+    const durationMs = Math.max(MIN_ANIMATION_MS, Math.min(MAX_ANIMATION_MS, intervalMs));
+    animator.startAnimation(moveTo, positionRef.current, { lat, lng }, durationMs);
     return () => {
-      animator.stopGlide(moveTo);
+      animator.stopAnimation(moveTo);
     };
   }, [animator, isAnimated, isMotionReduced, lat, lng, moveTo]);
 }
