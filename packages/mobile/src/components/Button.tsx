@@ -69,7 +69,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon icon={icon} size={18} color={foreground} />}
-      <AppText variant="headline" color={foreground} align="center" style={styles.label}>
+      <AppText
+        variant="headline"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={isCompact ? 1.5 : 2}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon icon={trailingIcon} size={18} color={foreground} />}

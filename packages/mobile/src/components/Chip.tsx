@@ -54,7 +54,14 @@ export function Chip({
           />
         )}
         {icon && <Icon icon={icon} size={15} color={color} />}
-        <AppText variant="label" color={color} isTabular numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="label"
+          color={color}
+          isTabular
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {hasMenu && <Icon icon={ChevronDown} size={15} color={color} />}

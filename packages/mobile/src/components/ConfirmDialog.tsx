@@ -69,6 +69,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 340,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.separator,
     backgroundColor: colors.canvas,
   },
   content: { gap: spacing.sm, padding: spacing.screen },

@@ -52,7 +52,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
-        {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
+        {isStacked && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
       {!isStacked && trailing}
       {hasChevron && !isCrowded && <Icon icon={ChevronRight} size={18} color="outline" />}
@@ -85,6 +85,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   separator: { borderBottomWidth: 1, borderBottomColor: colors.separator },
   text: { flex: 1, gap: 1 },
-  stackedTrailing: { alignItems: 'flex-start' },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },
   pressed: { backgroundColor: colors.surfacePressed },
 }));

@@ -48,6 +48,10 @@ export function OptionSheet<Value extends string | null>({
     onClose();
   };
 
+  const matchingOptions = options.filter(option =>
+    matchesSearch(`${option.label} ${option.description ?? ''}`, searchText),
+  );
+
   const selectOption = (option: Option<Value>) => {
     if (isSelectionDeferred && Platform.OS === 'ios') {
       deferredOptionRef.current = option;

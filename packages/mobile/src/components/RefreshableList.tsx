@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
 import { PullToRefresh } from './PullToRefresh';
@@ -17,13 +18,14 @@ interface RefreshableListProps<Item> extends Omit<FlashListProps<Item>, 'onRefre
   scrollResetKey?: string;
 }
 
-/** A virtualized list with pull to refresh. */
+/** A virtualized list with pull to refresh. Its rows scroll under the home indicator. */
 export function RefreshableList<Item>({
   onRefresh,
   emptyState,
   scrollResetKey,
   ...listProps
 }: RefreshableListProps<Item>) {
+  const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
@@ -49,13 +51,12 @@ export function RefreshableList<Item>({
       ref={listRef}
       {...scrollProps}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
   emptyContent: { flexGrow: 1 },
 });

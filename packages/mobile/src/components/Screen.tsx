@@ -6,7 +6,7 @@ import { createThemedStyles } from '../theme';
 
 interface ScreenProps {
   children: ReactNode;
-  /** Keeps the content above the home indicator. Tab screens and screens with a sheet omit it. */
+  /** Keeps the content above the home indicator. Tabs, sheets and lists inset themselves. */
   hasBottomInset?: boolean;
 }
 

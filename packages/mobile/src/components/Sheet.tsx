@@ -2,7 +2,7 @@ import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
 import { useCallback, useImperativeHandle, useRef, useState, type Ref } from 'react';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { SheetBackground } from './SheetBackground';
+import { createThemedStyles, radii, shadows } from '../theme';
 import { SheetHandle } from './SheetHandle';
 
 interface SheetProps extends BottomSheetProps {
@@ -12,6 +12,7 @@ interface SheetProps extends BottomSheetProps {
 
 /** The persistent sheet over a map. Above its initial index, Android's back button lowers it first. */
 export function Sheet({ ref, index: initialIndex = 0, onChange, ...sheetProps }: SheetProps) {
+  const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const [isRaised, setIsRaised] = useState(false);
   const snapPointCount = sheetProps.snapPoints.length;
@@ -33,7 +34,8 @@ export function Sheet({ ref, index: initialIndex = 0, onChange, ...sheetProps }:
       accessibilityLabel={null}
       animateOnMount={false}
       enableDynamicSizing={false}
-      backgroundComponent={SheetBackground}
+      style={styles.sheet}
+      backgroundComponent={null}
       handleComponent={renderHandle}
       onChange={(index, position, type) => {
         setIsRaised(index > initialIndex);
@@ -43,3 +45,12 @@ export function Sheet({ ref, index: initialIndex = 0, onChange, ...sheetProps }:
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.canvas,
+    ...shadows.sheet,
+  },
+}));

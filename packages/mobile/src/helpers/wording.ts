@@ -17,6 +17,11 @@ export function formatVehicleCount(count: number, mode: Mode): string {
   return formatCount(count, VEHICLE_NOUNS[mode].singular, VEHICLE_NOUNS[mode].plural);
 }
 
+/** Prevents a line break before the number that ends `text`, as in "Bus 30". */
+export function bindTrailingNumber(text: string): string {
+  return text.replace(/ (?=\d+$)/, '\u00A0');
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -48,7 +48,7 @@ export const darkColors: Colors = {
   canvas: '#1C1C1E',
   surfaceMuted: '#2C2C2E',
   surfaceRaised: '#3A3A3C',
-  surfaceFloating: '#2C2C2E',
+  surfaceFloating: '#38383B',
   surfacePressed: '#343437',
   surfaceInverse: '#F2F2F7',
   onInverse: '#111114',

@@ -24,5 +24,6 @@ export type TextVariant = keyof typeof typography;
 
 export const shadows = {
   floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.16)' },
+  overlay: { boxShadow: '0 8px 28px rgba(0, 0, 0, 0.32)' },
   sheet: { boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.12)' },
 } as const;

@@ -1,13 +1,16 @@
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 import { LabelMarker } from './LabelMarker';
 import { MAP_LAYERS } from './layers';
-import { TOUCH_TARGET_SIZE } from './markerSizes';
 import { type Coordinate, toLatLng } from './projection';
 import { ViewMarker } from './ViewMarker';
 
-const CENTER = TOUCH_TARGET_SIZE / 2;
+const WIDTH = 30;
+const HEIGHT = 39;
+/** A teardrop, because a dot would look like the user's own position. */
+const PIN_PATH = 'M15 38C9 31 1 24 1 15a14 14 0 0 1 28 0c0 9-8 16-14 23z';
+const TIP_ANCHOR = { x: 0.5, y: 1 };
 
 interface PinMarkerProps {
   coordinate: Coordinate;
@@ -23,26 +26,26 @@ export function PinMarker({ coordinate, color, accessibilityLabel, label }: PinM
   return (
     <>
       {label !== undefined && (
-        <LabelMarker coordinate={coordinate} text={label} placement="above" offset={CENTER + 3} />
+        <LabelMarker coordinate={coordinate} text={label} placement="above" offset={HEIGHT + 3} />
       )}
       <ViewMarker
         coordinate={toLatLng(coordinate)}
-        width={TOUCH_TARGET_SIZE}
-        height={TOUCH_TARGET_SIZE}
+        anchor={TIP_ANCHOR}
+        width={WIDTH}
+        height={HEIGHT}
         appearanceKey={color}
         zIndex={MAP_LAYERS.pin}
         accessibilityLabel={accessibilityLabel}
       >
-        <Svg width={TOUCH_TARGET_SIZE} height={TOUCH_TARGET_SIZE}>
-          <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={color} opacity={0.2} />
-          <Circle
-            cx={CENTER}
-            cy={CENTER}
-            r={9}
+        <Svg width={WIDTH} height={HEIGHT}>
+          <Path
+            d={PIN_PATH}
             fill={color}
             stroke={colors.markerOutline}
-            strokeWidth={3}
+            strokeWidth={2}
+            strokeLinejoin="round"
           />
+          <Circle cx={WIDTH / 2} cy={WIDTH / 2} r={5} fill={colors.markerOutline} />
         </Svg>
       </ViewMarker>
     </>

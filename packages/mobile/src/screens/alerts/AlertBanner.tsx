@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.separator,
     backgroundColor: colors.surfaceFloating,
-    ...shadows.floating,
+    ...shadows.overlay,
   },
   urgent: { borderColor: colors.critical },
   content: {

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
@@ -22,6 +22,9 @@ import { StudentList } from './StudentList';
 import { usePendingActions } from './useAlertQueue';
 import { useToday } from './useToday';
 
+/** With less room than this, the status badge moves under the title. */
+const MIN_TITLE_WIDTH = 130;
+
 interface AlertDetailProps {
   alert: Alert;
   onRefresh: () => Promise<unknown>;
@@ -30,6 +33,7 @@ interface AlertDetailProps {
 export function AlertDetail({ alert, onRefresh }: AlertDetailProps) {
   const formatters = useFormatters();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const me = useMe();
   const pendingActions = usePendingActions(alert);
 
@@ -44,7 +48,7 @@ export function AlertDetail({ alert, onRefresh }: AlertDetailProps) {
           <View style={styles.heading}>
             <IconTile {...ALERT_TYPE_STYLES[alert.type]} size={52} />
             <View style={styles.headingContent}>
-              <View style={styles.headingText}>
+              <View style={[styles.headingText, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
                 <AppText role="heading" variant="title">
                   {getAlertName(alert)}
                 </AppText>
@@ -89,10 +93,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  headingText: { maxWidth: '100%', gap: 2 },
+  headingText: { flexGrow: 1, flexShrink: 1, gap: 2 },
   description: { gap: spacing.xs, paddingVertical: spacing.xs },
   message: { fontSize: 17, lineHeight: 23 },
 });

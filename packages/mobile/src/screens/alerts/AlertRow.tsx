@@ -5,8 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { bindTrailingNumber } from '../../helpers/wording';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Alert } from '../../services/types';
+import { spacing } from '../../theme';
 import { AlertStatusBadge } from './AlertStatusBadge';
 import { ALERT_STATUS_STYLES, ALERT_TYPE_STYLES } from './alertStyles';
 import { getAlertSummary, getAlertTitle } from './alertWording';
@@ -20,6 +23,7 @@ interface AlertRowProps {
 export const AlertRow = memo(function AlertRow({ alert, today }: AlertRowProps) {
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const isLargeText = useIsLargeText();
   const isPending = usePendingActions(alert).length > 0;
   const title = getAlertTitle(alert);
   const summary = getAlertSummary(alert, formatters, today);
@@ -28,13 +32,13 @@ export const AlertRow = memo(function AlertRow({ alert, today }: AlertRowProps) 
 
   return (
     <ListRow
-      title={title}
+      title={bindTrailingNumber(title)}
       subtitle={summary}
       label={`${title}, ${summary}, ${time}, ${statusLabel}`}
       leading={<IconTile {...ALERT_TYPE_STYLES[alert.type]} />}
       trailing={
-        <View style={styles.trailing}>
-          <AppText variant="footnote" color="textSecondary" isTabular>
+        <View style={isLargeText ? styles.trailingRow : styles.trailingColumn}>
+          <AppText variant="footnote" color="textSecondary" isTabular maxFontSizeMultiplier={1.5}>
             {time}
           </AppText>
           <AlertStatusBadge status={alert.status} isPending={isPending} />
@@ -47,5 +51,11 @@ export const AlertRow = memo(function AlertRow({ alert, today }: AlertRowProps) 
 });
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: 2 },
+  trailingColumn: { alignItems: 'flex-end', gap: 2 },
+  trailingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
 });

@@ -23,10 +23,16 @@ export function DateField({ label, date, isActive, onPress }: DateFieldProps) {
       onPress={onPress}
       style={({ pressed }) => [styles.field, isActive && styles.active, pressed && styles.pressed]}
     >
-      <AppText variant="caption" color={isActive ? 'accent' : 'textSecondary'}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={1.4}
+        color={isActive ? 'accent' : 'textSecondary'}
+      >
         {label}
       </AppText>
-      <AppText variant="headline">{value}</AppText>
+      <AppText variant="headline" maxFontSizeMultiplier={1.4}>
+        {value}
+      </AppText>
     </Pressable>
   );
 }

@@ -47,7 +47,7 @@ export function ChooseOrganizationScreen({
             tone={isAccessRemoved ? 'critical' : 'accent'}
             size={64}
           />
-          <AppText role="heading" variant="largeTitle" style={styles.title}>
+          <AppText role="heading" aria-level={1} variant="largeTitle" style={styles.title}>
             {isAccessRemoved ? 'Access removed' : 'Choose an organization'}
           </AppText>
           <AppText color="textSecondary">

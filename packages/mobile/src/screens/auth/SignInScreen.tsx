@@ -72,7 +72,7 @@ export function SignInScreen({ endReason, initialEmail = '' }: SignInScreenProps
       <FormScrollView contentStyle={[styles.content, { paddingTop }]}>
         <BrandMark />
         <View style={styles.heading}>
-          <AppText role="heading" variant="largeTitle">
+          <AppText role="heading" aria-level={1} variant="largeTitle">
             Sign in to Waybell
           </AppText>
           <AppText color="textSecondary">Use your web console account.</AppText>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 export const SHEET_INDEXES = { lowered: 0, resting: 1, raised: 2 };
@@ -12,7 +13,7 @@ const CONTROLS_HEIGHT = 96;
 const LOWERED_SHEET_HEIGHT = 84;
 /** Fits the vehicle card, or two list rows, at the default text size. */
 const RESTING_SHEET_HEIGHT = 272;
-/** On a short screen the list shows one row, which leaves more of the map. */
+/** On a short screen or with large text the list shows one row, which leaves more of the map. */
 const SHORT_SCREEN = { maxHeight: 680, listSheetHeight: 184 };
 const MAX_RESTING_SHEET_FRACTION = 0.55;
 
@@ -20,9 +21,12 @@ const MAX_RESTING_SHEET_FRACTION = 0.55;
 export function useMapLayout(height: number, isListShown: boolean) {
   const safeAreaTop = useSafeAreaInsets().top;
   const sheetScale = (1 + Math.max(1, useWindowDimensions().fontScale)) / 2;
+  const isLargeText = useIsLargeText();
   const isShortScreen = height <= SHORT_SCREEN.maxHeight;
   const contentHeight =
-    isShortScreen && isListShown ? SHORT_SCREEN.listSheetHeight : RESTING_SHEET_HEIGHT;
+    (isShortScreen || isLargeText) && isListShown
+      ? SHORT_SCREEN.listSheetHeight
+      : RESTING_SHEET_HEIGHT;
 
   return useMemo(() => {
     const controlsTop = safeAreaTop + spacing.md;

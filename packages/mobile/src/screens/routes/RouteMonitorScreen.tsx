@@ -12,7 +12,7 @@ export function RouteMonitorScreen({ route: { params } }: RootScreenProps<'Route
   const routesQuery = useRoutes();
   const route = useRoute(params.routeId);
   return (
-    <Screen hasBottomInset>
+    <Screen>
       <ScreenHeader title={route?.name ?? 'Route'} subtitle="Route monitor" />
       <QueryBoundary query={routesQuery} subject="this route" skeleton={<DetailSkeleton />}>
         {() =>

@@ -11,6 +11,7 @@ import { RouteRow } from '../../components/RouteRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
+import { SetupState } from '../../components/SetupState';
 import { getPunctuality } from '../../helpers/punctuality';
 import { useActiveTrips } from '../../hooks/useActiveTrips';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -55,7 +56,7 @@ export function RoutesScreen() {
   };
 
   return (
-    <Screen hasBottomInset>
+    <Screen>
       <ScreenHeader title="Routes" />
       {hasRoutes && (
         <Inset>
@@ -85,10 +86,10 @@ export function RoutesScreen() {
                   action={{ label: 'Show all routes', onPress: () => setSearchText('') }}
                 />
               ) : (
-                <EmptyState
+                <SetupState
                   icon={RouteIcon}
                   title="No routes yet"
-                  message="Add routes or import a timetable in the web console."
+                  adminMessage="Add routes or import a timetable in the web console."
                 />
               )
             }

@@ -35,7 +35,7 @@ export function RunDetailScreen({ route: { params } }: RootScreenProps<'RunDetai
     })) ?? [];
 
   return (
-    <Screen hasBottomInset>
+    <Screen>
       <ScreenHeader title={run?.runName ?? 'Run'} subtitle={route?.name} />
       <QueryBoundary
         query={schedulesQuery}

@@ -55,7 +55,7 @@ export function VehicleTableRow({ row }: VehicleTableRowProps) {
         <View style={tableStyles.label}>
           <AppText
             variant="headline"
-            numberOfLines={2}
+            numberOfLines={4}
             maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
           >
             {row.label}
@@ -94,6 +94,5 @@ export function VehicleTableRow({ row }: VehicleTableRowProps) {
 const styles = StyleSheet.create({
   cells: { paddingVertical: spacing.md },
   eta: { fontWeight: '600' },
-  // The sum of the three numeric columns.
-  lastSeen: { flex: 70 },
+  lastSeen: { maxWidth: '65%', paddingLeft: spacing.sm },
 });

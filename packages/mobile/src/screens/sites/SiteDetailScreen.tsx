@@ -11,7 +11,7 @@ export function SiteDetailScreen({ route: { params } }: RootScreenProps<'SiteDet
   const sitesQuery = useSites();
   const site = sitesQuery.data?.find(({ id }) => id === params.siteId);
   return (
-    <Screen hasBottomInset>
+    <Screen>
       <ScreenHeader title={site?.name ?? 'Site'} subtitle={site && 'Site'} />
       <QueryBoundary query={sitesQuery} subject="this site" skeleton={<DetailSkeleton />}>
         {() => (site ? <SiteDetail key={site.id} site={site} /> : <RemovedState noun="site" />)}

@@ -14,6 +14,7 @@ import { RefreshableList } from '../../components/RefreshableList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
+import { SetupState } from '../../components/SetupState';
 import { formatVehicleCount, VEHICLE_NOUNS } from '../../helpers/wording';
 import { useMode } from '../../hooks/useMode';
 import { useSearchResults } from '../../hooks/useSearchResults';
@@ -64,7 +65,7 @@ export function SitesScreen({ navigation }: RootScreenProps<'Sites'>) {
   };
 
   return (
-    <Screen hasBottomInset>
+    <Screen>
       <ScreenHeader title="Sites" />
       {hasSites && (
         <>
@@ -105,10 +106,10 @@ export function SitesScreen({ navigation }: RootScreenProps<'Sites'>) {
                   action={{ label: 'Show all sites', onPress: clearFilters }}
                 />
               ) : (
-                <EmptyState
+                <SetupState
                   icon={Warehouse}
                   title="No sites yet"
-                  message="Add depots and yards in the web console."
+                  adminMessage="Add depots and yards in the web console."
                 />
               )
             }

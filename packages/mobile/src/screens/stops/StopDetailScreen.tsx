@@ -13,7 +13,7 @@ export function StopDetailScreen({ route: { params } }: RootScreenProps<'StopDet
   const stopsQuery = useStops();
   const stop = useStop(params.stopId);
   return (
-    <Screen hasBottomInset>
+    <Screen>
       <ScreenHeader
         title={stop?.name ?? 'Stop'}
         subtitle={stop && STOP_KIND_STYLES[stop.kind].label}

@@ -12,6 +12,7 @@ import { RefreshableList } from '../../components/RefreshableList';
 import { RouteFilterChip } from '../../components/RouteFilterChip';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { SetupState } from '../../components/SetupState';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useRoutes } from '../../hooks/useRoutes';
 import { useSearchResults } from '../../hooks/useSearchResults';
@@ -94,10 +95,10 @@ export function StopsScreen() {
                   action={{ label: 'Show all stops', onPress: clearFilters }}
                 />
               ) : (
-                <EmptyState
+                <SetupState
                   icon={MapPin}
                   title="No stops yet"
-                  message="Add stops or import a timetable in the web console."
+                  adminMessage="Add stops or import a timetable in the web console."
                 />
               )
             }

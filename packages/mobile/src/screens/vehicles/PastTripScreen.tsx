@@ -30,7 +30,7 @@ export function PastTripScreen({ route: { params } }: RootScreenProps<'PastTrip'
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('replay');
 
   return (
-    <Screen hasBottomInset={tab !== 'replay'}>
+    <Screen>
       <ScreenHeader
         title={summary ? formatDay(summary.startedAt) : 'Past trip'}
         subtitle={summary && joinDetails(summary.vehicleLabel, getTripName(summary))}

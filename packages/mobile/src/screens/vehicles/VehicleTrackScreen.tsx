@@ -62,7 +62,7 @@ export function VehicleTrackScreen({ route: { params } }: RootScreenProps<'Vehic
     );
   }
   return (
-    <Screen hasBottomInset={tab !== 'current'}>
+    <Screen>
       <ScreenHeader
         title={vehicle.label}
         subtitle={joinDetails(vehicle.plate, route?.name)}

@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { MODE_NAMES, VEHICLE_NOUNS } from '../../../helpers/wording';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useMode } from '../../../hooks/useMode';
 import { useSettings } from '../../../hooks/useSettings';
 import { spacing } from '../../../theme';
@@ -15,6 +17,7 @@ const MODE_OPTIONS = [
   { value: 'fleet', label: MODE_NAMES.fleet, icon: Truck },
   { value: 'school', label: MODE_NAMES.school, icon: School },
 ] as const;
+const MODE_OPTIONS_WITHOUT_ICONS = MODE_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 interface MapHeaderProps {
   /** Omitted when there is nothing to show. */
@@ -24,6 +27,8 @@ interface MapHeaderProps {
 export function MapHeader({ onShowAll }: MapHeaderProps) {
   const { mode, setMode, availableModes } = useMode();
   const { settings, updateSettings } = useSettings();
+  const isNarrowWindow = useIsNarrowWindow();
+  const hasRoomForIcons = !useIsLargeText() && !isNarrowWindow;
   const isSatellite = settings.mapType === 'satellite';
 
   return (
@@ -32,7 +37,7 @@ export function MapHeader({ onShowAll }: MapHeaderProps) {
         <SegmentedControl
           isFloating
           label="Mode"
-          options={MODE_OPTIONS}
+          options={hasRoomForIcons ? MODE_OPTIONS : MODE_OPTIONS_WITHOUT_ICONS}
           value={mode}
           onChange={setMode}
         />

@@ -28,24 +28,31 @@ export const ClusterMarker = memo(function ClusterMarker({
 
   return (
     <>
-    <ViewMarker
-      coordinate={toLatLng(cluster)}
-      width={TOUCH_TARGET_SIZE}
-      height={TOUCH_TARGET_SIZE}
-      appearanceKey={`${vehicleIds.length}:${needsAttention}`}
-      zIndex={MAP_LAYERS.cluster}
-      accessibilityLabel={needsAttention ? `${countLabel}, attention needed` : countLabel}
-      onPress={() => onPress(vehicleIds)}
-    >
-      <View style={styles.circle}>
-        <Text allowFontScaling={false} style={styles.count}>
-          {vehicleIds.length}
-        </Text>
-      </View>
-      {needsAttention && <View style={styles.attentionDot} />}
-    </ViewMarker>
-{label && <LabelMarker {...label} isCritical coordinate={cluster} onPress={() => onPress(vehicleIds)} />}
-</>
+      <ViewMarker
+        coordinate={toLatLng(cluster)}
+        width={TOUCH_TARGET_SIZE}
+        height={TOUCH_TARGET_SIZE}
+        appearanceKey={`${vehicleIds.length}:${needsAttention}`}
+        zIndex={MAP_LAYERS.cluster}
+        accessibilityLabel={needsAttention ? `${countLabel}, attention needed` : countLabel}
+        onPress={() => onPress(vehicleIds)}
+      >
+        <View style={styles.circle}>
+          <Text allowFontScaling={false} style={styles.count}>
+            {vehicleIds.length}
+          </Text>
+        </View>
+        {needsAttention && <View style={styles.attentionDot} />}
+      </ViewMarker>
+      {label && (
+        <LabelMarker
+          {...label}
+          isCritical
+          coordinate={cluster}
+          onPress={() => onPress(vehicleIds)}
+        />
+      )}
+    </>
   );
 });
 

@@ -44,7 +44,10 @@ test('marks a cluster that hides a vehicle needing attention', () => {
 });
 
 test('labels a small cluster with the late vehicle that it hides', () => {
-  const lateBus = { ...buildSnapshotAt('b', 0, 0, { label: 'Bus 9' }), attentionReason: 'late' as const };
+  const lateBus = {
+    ...buildSnapshotAt('b', 0, 0, { label: 'Bus 9' }),
+    attentionReason: 'late' as const,
+  };
 
   const markers = buildMarkers([buildSnapshotAt('a', 0, 0), lateBus], VIEWPORT, null);
 

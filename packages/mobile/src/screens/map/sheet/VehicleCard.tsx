@@ -12,6 +12,7 @@ import { StatTile } from '../../../components/StatTile';
 import { estimateNextStop, measureCountdown } from '../../../helpers/eta';
 import { measureAge, NO_MEASUREMENT } from '../../../helpers/units';
 import { VEHICLE_NOUNS } from '../../../helpers/wording';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import { describeProgress, getVehicleAppearance } from './describeVehicle';
 import { PanelHeader } from './PanelHeader';
@@ -27,6 +28,7 @@ interface VehicleCardProps {
 
 export function VehicleCard({ vehicleId, onTrack, onClose }: VehicleCardProps) {
   const state = useVehicleState(vehicleId, CLOCK_INTERVAL_MS);
+  const isLargeText = useIsLargeText();
   if (!state) {
     return null;
   }
@@ -34,6 +36,13 @@ export function VehicleCard({ vehicleId, onTrack, onClose }: VehicleCardProps) {
   const { icon, badge, isOffline } = getVehicleAppearance(state);
   const arrival = estimateNextStop(state)?.arrival;
   const ageMs = vehicle.lastUpdate === null ? null : serverTimeMs - Date.parse(vehicle.lastUpdate);
+  const trackButton = (
+    <Button
+      label={`Track ${VEHICLE_NOUNS[vehicle.mode].singular}`}
+      trailingIcon={ChevronRight}
+      onPress={() => onTrack(vehicleId)}
+    />
+  );
 
   return (
     <BottomSheetScrollView testID="vehicle-card" contentContainerStyle={styles.card}>
@@ -42,11 +51,23 @@ export function VehicleCard({ vehicleId, onTrack, onClose }: VehicleCardProps) {
           {vehicle.label}
         </AppText>
         <View style={styles.identity}>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1} style={styles.plate}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.plate}
+          >
             {route ? `${vehicle.plate} ·` : vehicle.plate}
           </AppText>
           {route && <RouteBadge route={route} />}
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1} style={styles.fill}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.fill}
+          >
             {route?.name}
           </AppText>
         </View>
@@ -58,6 +79,8 @@ export function VehicleCard({ vehicleId, onTrack, onClose }: VehicleCardProps) {
             {describeProgress(state)}
           </AppText>
         </View>
+        {/* Large tiles would push the button out of the resting sheet. */}
+        {isLargeText && trackButton}
         <StatRow>
           {arrival && (
             <StatTile label="Next stop" {...measureCountdown(arrival.remainingSeconds)} />
@@ -68,11 +91,7 @@ export function VehicleCard({ vehicleId, onTrack, onClose }: VehicleCardProps) {
           />
           <StatTile label="Updated" {...(ageMs === null ? NO_MEASUREMENT : measureAge(ageMs))} />
         </StatRow>
-        <Button
-          label={`Track ${VEHICLE_NOUNS[vehicle.mode].singular}`}
-          trailingIcon={ChevronRight}
-          onPress={() => onTrack(vehicleId)}
-        />
+        {!isLargeText && trackButton}
       </View>
     </BottomSheetScrollView>
   );

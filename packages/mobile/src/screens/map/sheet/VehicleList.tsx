@@ -1,9 +1,10 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { SectionHeader } from '../../../components/SectionHeader';
+import { createThemedStyles } from '../../../theme';
 import type { FleetSampler } from '../fleet/FleetSampler';
 import type { VehicleSnapshot } from '../fleet/snapshots';
 import { useFleetSelector } from '../fleet/useFleetSelector';
@@ -34,6 +35,7 @@ export const VehicleList = memo(function VehicleList({
   renderHeader,
   onVehiclePress,
 }: VehicleListProps) {
+  const styles = useStyles();
   const { isFrozen, freeze, scheduleUnfreeze } = useTouchFreeze();
   const items = useFleetSelector(sampler, selectItems, isFrozen);
   const SheetScrollView = useBottomSheetScrollableCreator();
@@ -64,6 +66,7 @@ export const VehicleList = memo(function VehicleList({
       <FlashList
         ref={listRef}
         data={items}
+        contentContainerStyle={styles.content}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
@@ -83,6 +86,7 @@ export const VehicleList = memo(function VehicleList({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   list: { flex: 1 },
-});
+  content: { backgroundColor: colors.canvas },
+}));

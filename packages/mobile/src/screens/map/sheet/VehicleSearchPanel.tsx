@@ -7,7 +7,9 @@ import { useStore } from 'zustand';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';
 import { formatVehicleCount, VEHICLE_NOUNS } from '../../../helpers/wording';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRoutesById } from '../../../hooks/useRoutesById';
+import type { Mode } from '../../../services/types';
 import { spacing } from '../../../theme';
 import type { FilterStore } from '../fleet/filterStore';
 import type { FleetSampler } from '../fleet/FleetSampler';
@@ -19,6 +21,14 @@ import { VehicleList } from './VehicleList';
 
 /** The server's limit for a student reference. */
 const MAX_SEARCH_LENGTH = 64;
+
+function getPlaceholder(vehicleCount: number, mode: Mode, isShort: boolean): string {
+  const vehiclePlaceholder = `Search ${formatVehicleCount(vehicleCount, mode)}`;
+  if (mode === 'fleet') {
+    return vehiclePlaceholder;
+  }
+  return isShort ? 'Bus or student' : `${vehiclePlaceholder} or a student`;
+}
 
 interface VehicleSearchPanelProps {
   sampler: FleetSampler;
@@ -45,7 +55,7 @@ export function VehicleSearchPanel({
   const searchText = typedText.trim();
   const { mode } = filter;
   const nouns = VEHICLE_NOUNS[mode];
-  const placeholder = `Search ${formatVehicleCount(vehicleCount, mode)}`;
+  const isLargeText = useIsLargeText();
 
   // A search ignores the chips, so that a vehicle is never reported missing because of them.
   const selectItems = useCallback(
@@ -101,7 +111,7 @@ export function VehicleSearchPanel({
     <>
       <View style={styles.search}>
         <SearchField
-          placeholder={mode === 'school' ? `${placeholder} or a student` : placeholder}
+          placeholder={getPlaceholder(vehicleCount, mode, isLargeText)}
           value={typedText}
           maxLength={MAX_SEARCH_LENGTH}
           onChangeText={onTypedTextChange}

@@ -24,7 +24,7 @@ import { TripHeadline } from './TripHeadline';
 import { TripStats } from './TripStats';
 
 const SHEET_HEIGHT = 356;
-const SHEET_HEIGHT_WITHOUT_STOPS = 250;
+const SHEET_HEIGHT_WITHOUT_STOPS = 200;
 
 interface CurrentTripTabProps {
   vehicle: Vehicle;

@@ -58,7 +58,7 @@ export function PastTripsTab({ vehicle }: PastTripsTabProps) {
             <EmptyState
               icon={History}
               title="No past trips"
-              message={`Trips appear here after this ${VEHICLE_NOUNS[vehicle.mode].singular} has driven them.`}
+              message={`This ${VEHICLE_NOUNS[vehicle.mode].singular}’s finished trips appear here.`}
             />
           }
         />

@@ -1,5 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { Inset } from '../../../components/Inset';
@@ -28,6 +29,7 @@ interface ScheduleTabProps {
 /** The current trip or next run stop by stop, then the vehicle's other runs. */
 export function ScheduleTab({ vehicle }: ScheduleTabProps) {
   const formatters = useFormatters();
+  const insets = useSafeAreaInsets();
   const refresh = useRefresh();
   const serverTimeMs = useServerTime(REGROUP_INTERVAL_MS);
   const runsQuery = useVehicleRuns(vehicle.id);
@@ -76,10 +78,10 @@ export function ScheduleTab({ vehicle }: ScheduleTabProps) {
   return (
     <ScrollView
       refreshControl={<PullToRefresh onRefresh={refresh} />}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >
       {routeTrip && <ActiveTripSchedule vehicle={vehicle} trip={routeTrip} />}
-      <QueryBoundary query={runsQuery} subject="today's runs" isCompact={routeTrip !== undefined}>
+      <QueryBoundary query={runsQuery} subject="today’s runs" isCompact={routeTrip !== undefined}>
         {renderRuns}
       </QueryBoundary>
     </ScrollView>
@@ -87,5 +89,5 @@ export function ScheduleTab({ vehicle }: ScheduleTabProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, paddingTop: spacing.sm },
 });
