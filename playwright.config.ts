@@ -32,11 +32,12 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `${PYTHON} -m dev.prepare_database --recreate && ${PYTHON} -m uvicorn config.asgi:application --host 127.0.0.1 --port ${SERVER_PORT} --log-level warning`,
+      command: `${PYTHON} -m dev.prepare_database --recreate && ${PYTHON} -m dev.manage seed_demo && ${PYTHON} -m uvicorn config.asgi:application --host 127.0.0.1 --port ${SERVER_PORT} --log-level warning`,
       url: `${SERVER_URL}/health`,
       env: { ...SERVER_ENVIRONMENT, LOG_LEVEL: 'ERROR' },
       timeout: START_TIMEOUT_MS,
     },
+    { command: `${PYTHON} -m dev.demo.simulator`, env: { SERVER_URL } },
     {
       command: `vite build --config dev/preview/vite.config.ts --outDir "${PREVIEW_DIRECTORY}" --emptyOutDir --logLevel error && ${PYTHON} -m http.server ${PREVIEW_PORT} --bind 127.0.0.1 --directory "${PREVIEW_DIRECTORY}" 2>/dev/null`,
       url: PREVIEW_URL,

@@ -4,11 +4,10 @@ import path from 'node:path';
 import { expect, type Page, test } from '@playwright/test';
 
 import { openTab, signIn } from './support/app';
-import { MAIL_DIRECTORY, SERVER_URL } from './support/environment';
+import { CONSOLE_URL, CONSOLE_VIEWPORT, openSection, signInToConsole } from './support/console';
+import { MAIL_DIRECTORY } from './support/environment';
 import { createOrganization, runServerPython } from './support/server';
 
-const CONSOLE_URL = `${SERVER_URL}/console/`;
-const CONSOLE_VIEWPORT = { width: 1280, height: 860 };
 const NEW_PASSWORD = 'a-long-new-password';
 
 const VEHICLES_CSV = 'Our buses\n\nBUS;License plate;Device ID\nBus 12;Z41 7KD;0012\n';
@@ -34,10 +33,6 @@ async function readMailedLink(email: string): Promise<string> {
   return link;
 }
 
-async function openSection(page: Page, name: string): Promise<void> {
-  await page.locator('#nav-sidebar-apps').getByText(name, { exact: true }).click();
-}
-
 async function chooseFile(page: Page, name: string, content: string): Promise<void> {
   const file = { name, mimeType: 'text/plain', buffer: Buffer.from(content) };
   await page.locator('input[type=file]').setInputFiles(file);
@@ -50,14 +45,6 @@ async function importSheet(page: Page, checklistStep: string, content: string): 
   await page.getByRole('button', { name: 'Preview' }).click();
   await page.getByRole('button', { name: /^Import \d/ }).click();
   await expect(page.getByText(/^\s*Imported \d/)).toBeVisible();
-}
-
-async function signInToConsole(page: Page, user: { email: string; password: string }) {
-  await page.setViewportSize(CONSOLE_VIEWPORT);
-  await page.goto(CONSOLE_URL);
-  await page.getByLabel('E-mail').fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(user.password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
 async function sendPosition(trackerUrl: string, lng: number, secondsAgo: number): Promise<void> {

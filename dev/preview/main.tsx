@@ -5,6 +5,7 @@ import { App } from '../../packages/mobile/src/App';
 import type { Platform } from '../../packages/mobile/src/platform/Platform';
 import { previewMap } from './map/previewMap';
 import { previewConnectivity } from './previewConnectivity';
+import { applyRequestedFontScale } from './previewFontScale';
 import { previewLocation } from './previewLocation';
 import { previewNotifications } from './previewNotifications';
 import { previewPhotoPicker } from './previewPhotoPicker';
@@ -31,4 +32,5 @@ const rootElement = document.getElementById('root');
 if (!rootElement) {
   throw new Error('index.html has no element with id "root".');
 }
+applyRequestedFontScale();
 createRoot(rootElement).render(<App platform={platform} />);

@@ -4,8 +4,12 @@ import type { Page } from '@playwright/test';
 
 import { SERVER_PORT, SERVER_URL } from './environment';
 
-export async function signIn(page: Page, user: { email: string; password: string }): Promise<void> {
-  await page.goto('/');
+export async function signIn(
+  page: Page,
+  user: { email: string; password: string },
+  path = '/',
+): Promise<void> {
+  await page.goto(path);
   await page.getByLabel('E-mail').fill(user.email);
   await page.getByLabel('Password', { exact: true }).fill(user.password);
   await page.getByRole('button', { name: 'Sign in' }).click();

@@ -92,23 +92,39 @@ export function revokeSessions({ email }: TestUser): Promise<void> {
   return runCommand('revoke_sessions', { email });
 }
 
-/** Posts through the real ingest endpoint, and fails the test if a position is rejected. */
-export async function postPositions(
+/** Posts through a real ingest endpoint, and fails the test if a record is rejected. */
+async function postRecords(
   organization: TestOrganization,
-  positions: TestPosition[],
+  path: string,
+  field: 'positions' | 'events',
+  records: object[],
 ): Promise<void> {
-  const response = await fetch(`${SERVER_URL}/ingest/positions`, {
+  const response = await fetch(SERVER_URL + path, {
     method: 'POST',
     headers: {
       Authorization: `Bearer ${organization.ingestKey}`,
       'Content-Type': 'application/json',
     },
-    body: JSON.stringify({
-      positions: positions.map(({ secondsAgo = 0, ...position }) => ({
-        ...position,
-        timestamp: new Date(Date.now() - secondsAgo * 1000).toISOString(),
-      })),
-    }),
+    body: JSON.stringify({ [field]: records }),
   });
-  expect(await response.json()).toEqual({ acceptedCount: positions.length, rejections: [] });
+  expect(await response.json()).toEqual({ acceptedCount: records.length, rejections: [] });
+}
+
+export function postPositions(
+  organization: TestOrganization,
+  positions: TestPosition[],
+): Promise<void> {
+  const records = positions.map(({ secondsAgo = 0, ...position }) => ({
+    ...position,
+    timestamp: new Date(Date.now() - secondsAgo * 1000).toISOString(),
+  }));
+  return postRecords(organization, '/ingest/positions', 'positions', records);
+}
+
+export function postBoarding(
+  organization: TestOrganization,
+  scan: { deviceId: string; studentRef: string },
+): Promise<void> {
+  const record = { ...scan, event: 'boarded', at: new Date().toISOString() };
+  return postRecords(organization, '/ingest/attendance', 'events', [record]);
 }
