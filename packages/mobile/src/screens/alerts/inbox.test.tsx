@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, getDefaultNormalizer, screen } from '@testing-library/react-native';
 
 import type { Alert } from '../../services/types';
 import { applyStatus, buildAlert, createAlertHandlers } from '../../testing/alerts';
@@ -27,7 +27,10 @@ async function openInbox(alerts: Alert[], pageSize?: number) {
 }
 
 function getRowTitles(): string[] {
-  return screen.queryAllByText(/^Overspeed · /).map(element => String(element.props.children));
+  const normalizeText = getDefaultNormalizer();
+  return screen
+    .queryAllByText(/^Overspeed · /)
+    .map(element => normalizeText(String(element.props.children)));
 }
 
 async function pressOption(role: 'radio' | 'checkbox', name: string | RegExp): Promise<void> {
