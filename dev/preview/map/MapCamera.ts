@@ -6,12 +6,12 @@ import { type D3ZoomEvent, zoom as createZoomBehavior, zoomIdentity } from 'd3-z
 import { createContext, useContext } from 'react';
 
 import {
-  type Coordinate,
   type Point,
   projectCoordinate,
   toLatLng,
   unprojectPoint,
 } from '../../../packages/mobile/src/components/map/projection';
+import type { Coordinate } from '../../../packages/mobile/src/helpers/distance';
 import type {
   Camera,
   EdgePadding,

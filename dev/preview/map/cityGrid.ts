@@ -1,6 +1,6 @@
 // Salt Lake City's street grid, in blocks east and south of Main Street and South Temple.
 // The grid continues over the rest of the world, without names.
-import type { Coordinate } from '../../../packages/mobile/src/components/map/projection';
+import type { Coordinate } from '../../../packages/mobile/src/helpers/distance';
 import type { LatLng } from '../../../packages/mobile/src/platform/map/types';
 import demoStreets from '../../demo/streets.json';
 

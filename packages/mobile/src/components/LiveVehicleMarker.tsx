@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getPoint } from '../helpers/distance';
+import { getCoordinate } from '../helpers/distance';
 import { getVehicleStatus } from '../helpers/vehicleStatus';
 import { useServerTime } from '../hooks/useServerTime';
 import { useVehicle } from '../hooks/useVehicle';
@@ -17,7 +17,7 @@ export function LiveVehicleMarker({ vehicleId }: LiveVehicleMarkerProps) {
   const navigation = useNavigation();
   const vehicle = useVehicle(vehicleId);
   const serverTimeMs = useServerTime(STATUS_REFRESH_INTERVAL_MS);
-  const coordinate = vehicle && getPoint(vehicle);
+  const coordinate = vehicle && getCoordinate(vehicle);
   if (!vehicle || !coordinate) {
     return null;
   }

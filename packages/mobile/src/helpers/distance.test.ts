@@ -1,4 +1,4 @@
-import { getBearingDeg, getDistanceMeters, getPoint } from './distance';
+import { getBearingDeg, getDistanceMeters, getCoordinate } from './distance';
 
 test('measures the great-circle distance from London to New York', () => {
   const distanceMeters = getDistanceMeters(
@@ -25,5 +25,5 @@ test.each([
 });
 
 test('treats zero as a coordinate, not as a missing one', () => {
-  expect(getPoint({ lat: 0, lng: 0 })).toEqual({ lat: 0, lng: 0 });
+  expect(getCoordinate({ lat: 0, lng: 0 })).toEqual({ lat: 0, lng: 0 });
 });

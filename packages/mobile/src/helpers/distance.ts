@@ -29,7 +29,7 @@ export function getBearingDeg(from: Coordinate, to: Coordinate): number {
 }
 
 /** Returns null for a record without coordinates, such as a vehicle that never reported. */
-export function getPoint({
+export function getCoordinate({
   lat,
   lng,
 }: {

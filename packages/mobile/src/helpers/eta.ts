@@ -1,5 +1,5 @@
 import type { TripSummary, Vehicle } from '../services/types';
-import { getDistanceMeters, getPoint, type Coordinate } from './distance';
+import { getDistanceMeters, getCoordinate, type Coordinate } from './distance';
 import { formatMeasurement, measureDuration, type Measurement } from './units';
 import { getVehicleStatus } from './vehicleStatus';
 
@@ -35,7 +35,7 @@ export function estimateNextStop({
   nextStop,
   serverTimeMs,
 }: NextStopInputs): NextStopEstimate | null {
-  const position = getPoint(vehicle);
+  const position = getCoordinate(vehicle);
   if (!trip || !nextStop || !position) {
     return null;
   }

@@ -1,11 +1,12 @@
 import type { Ref } from 'react';
 import { Text, View } from 'react-native';
 
+import type { Coordinate } from '../../helpers/distance';
 import type { MarkerHandle } from '../../platform/map/types';
 import { createThemedStyles, typography } from '../../theme';
 import { getLabelWidth, LABEL_HEIGHT, LABEL_OFFSET } from './markerSizes';
 import { MAP_LAYERS } from './layers';
-import { type Coordinate, toLatLng } from './projection';
+import { toLatLng } from './projection';
 import { ViewMarker } from './ViewMarker';
 
 const PLACEMENTS = {

@@ -1,8 +1,8 @@
 // One animation loop per map moves every animated marker through native commands, without renders.
 import { createContext } from 'react';
 
-import { interpolateCoordinate } from '../../helpers/distance';
-import { type Coordinate, getScreenDistance, STREET_ZOOM } from './projection';
+import { type Coordinate, interpolateCoordinate } from '../../helpers/distance';
+import { getScreenDistance, STREET_ZOOM } from './projection';
 
 /** A smaller step is invisible, so it is not worth a native command. */
 const MIN_STEP_POINTS = 0.25;

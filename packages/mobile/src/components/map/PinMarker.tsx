@@ -1,9 +1,10 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import type { Coordinate } from '../../helpers/distance';
 import { useTheme } from '../../theme';
 import { LabelMarker } from './LabelMarker';
 import { MAP_LAYERS } from './layers';
-import { type Coordinate, toLatLng } from './projection';
+import { toLatLng } from './projection';
 import { ViewMarker } from './ViewMarker';
 
 const WIDTH = 30;

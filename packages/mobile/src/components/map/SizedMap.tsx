@@ -2,13 +2,13 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Coordinate } from '../../helpers/distance';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSettings } from '../../hooks/useSettings';
 import type { MapViewHandle } from '../../platform/map/types';
 import { useTheme } from '../../theme';
 import { MarkerAnimator, MarkerAnimatorContext } from './MarkerAnimator';
 import {
-  type Coordinate,
   getCameraViewport,
   getFittingCamera,
   getRegionViewport,

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
+import type { Coordinate } from '../../helpers/distance';
 import { createThemedStyles } from '../../theme';
 import { MAP_LAYERS } from './layers';
 import { TOUCH_TARGET_SIZE } from './markerSizes';
-import { type Coordinate, toLatLng } from './projection';
+import { toLatLng } from './projection';
 import { useLineColor } from './useLineColor';
 import { ViewMarker } from './ViewMarker';
 

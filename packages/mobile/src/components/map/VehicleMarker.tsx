@@ -2,6 +2,7 @@
 import { useCallback, useRef, useState } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import type { Coordinate } from '../../helpers/distance';
 import { VEHICLE_STATUS_STYLES } from '../../helpers/vehicleStatus';
 import type { MarkerHandle } from '../../platform/map/types';
 import type { Vehicle } from '../../services/types';
@@ -9,7 +10,7 @@ import { useTheme } from '../../theme';
 import { LabelMarker } from './LabelMarker';
 import { MAP_LAYERS } from './layers';
 import { SELECTED_VEHICLE_DIAMETER, TOUCH_TARGET_SIZE, VEHICLE_DIAMETER } from './markerSizes';
-import { type Coordinate, toLatLng } from './projection';
+import { toLatLng } from './projection';
 import { usePositionAnimation } from './usePositionAnimation';
 import { ViewMarker } from './ViewMarker';
 

@@ -2,8 +2,6 @@
 import type { Coordinate } from '../../helpers/distance';
 import type { Camera, LatLng, Region } from '../../platform/map/types';
 
-export type { Coordinate };
-
 /** A line as the API sends it: each point starts with `lat, lng`. */
 export type LinePoints = readonly (readonly number[])[];
 

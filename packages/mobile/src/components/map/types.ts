@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 
-import type { Coordinate, Viewport } from './projection';
+import type { Coordinate } from '../../helpers/distance';
+import type { Viewport } from './projection';
 
 interface CameraOptions {
   /** Defaults to true. The system's reduced-motion setting overrides it. */

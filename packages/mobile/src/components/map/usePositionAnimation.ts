@@ -1,8 +1,9 @@
 import { useCallback, useContext, useEffect, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { Coordinate } from '../../helpers/distance';
 import { MarkerAnimatorContext, type PositionListener } from './MarkerAnimator';
-import { type Coordinate, getScreenDistance, STREET_ZOOM } from './projection';
+import { getScreenDistance, STREET_ZOOM } from './projection';
 
 const MIN_ANIMATION_MS = 500;
 /** Bounds how far a marker trails its vehicle when the tracker reports rarely. */

@@ -2,13 +2,8 @@
 import { type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import type { AppMapHandle } from '../../components/map/AppMap';
-import {
-  type Coordinate,
-  getScreenDistance,
-  STREET_ZOOM,
-  type Viewport,
-} from '../../components/map/projection';
-import { getDistanceMeters, getPoint } from '../../helpers/distance';
+import { getScreenDistance, STREET_ZOOM, type Viewport } from '../../components/map/projection';
+import { type Coordinate, getDistanceMeters, getCoordinate } from '../../helpers/distance';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useOrganizationScope } from '../../hooks/useOrganizationScope';
 
@@ -34,7 +29,7 @@ export function useMapCamera(
   const getPosition = useCallback(
     (vehicleId: string) => {
       const vehicle = vehicles.getRecord(vehicleId);
-      return vehicle ? getPoint(vehicle) : null;
+      return vehicle ? getCoordinate(vehicle) : null;
     },
     [vehicles],
   );

@@ -11,12 +11,12 @@ import { SummaryCard } from '../../components/SummaryCard';
 import { VehicleRow } from '../../components/VehicleRow';
 import { formatWeekdays } from '../../helpers/time';
 import { formatCount, joinDetails, VEHICLE_NOUNS } from '../../helpers/wording';
+import { useSchedules } from '../../hooks/tripQueries';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMode } from '../../hooks/useMode';
 import { useRoute } from '../../hooks/useRoute';
 import { useStopsById } from '../../hooks/useStopsById';
 import type { RootScreenProps } from '../../navigation/types';
-import { useSchedules } from '../../services/trips';
 import { groupSchedulesByRun } from './timetable';
 
 export function RunDetailScreen({ route: { params } }: RootScreenProps<'RunDetail'>) {

@@ -14,7 +14,7 @@ import { RowList } from '../../components/RowList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { VEHICLE_ICONS } from '../../components/vehicleIcons';
 import { VehicleRow } from '../../components/VehicleRow';
-import { getPoint } from '../../helpers/distance';
+import { getCoordinate } from '../../helpers/distance';
 import { compareNames } from '../../helpers/sorting';
 import { VEHICLE_NOUNS } from '../../helpers/wording';
 import { useMode } from '../../hooks/useMode';
@@ -32,7 +32,7 @@ export function SiteDetail({ site }: SiteDetailProps) {
   const { mode } = useMode();
   const nouns = VEHICLE_NOUNS[mode];
   const refresh = useRefresh();
-  const position = getPoint(site);
+  const position = getCoordinate(site);
   const selectLabels = useCallback(
     (vehicles: Vehicle[]) => {
       const siteVehicleIds = new Set(site.vehicleIds);

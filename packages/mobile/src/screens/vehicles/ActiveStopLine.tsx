@@ -2,9 +2,9 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { StopLine } from '../../components/stopLine/StopLine';
 import { buildTripStopItems } from '../../components/stopLine/stopLineItems';
 import { VEHICLE_ICONS } from '../../components/vehicleIcons';
+import { useTrip } from '../../hooks/tripQueries';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { VehicleProgress } from '../../hooks/useVehicleProgress';
-import { useTrip } from '../../services/trips';
 import type { Mode } from '../../services/types';
 
 interface ActiveStopLineProps {

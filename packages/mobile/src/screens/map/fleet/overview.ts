@@ -1,5 +1,5 @@
-import { type Coordinate, toCoordinates } from '../../../components/map/projection';
-import { getPoint } from '../../../helpers/distance';
+import { toCoordinates } from '../../../components/map/projection';
+import { type Coordinate, getCoordinate } from '../../../helpers/distance';
 import { getServerTime } from '../../../services/serverClock';
 import type { Route, Vehicle } from '../../../services/types';
 import { buildSnapshot, type FleetFilter, matchesFilter } from './snapshots';
@@ -13,6 +13,6 @@ export function getOverviewCoordinates(
   const serverTimeMs = getServerTime();
   const positions = vehicles
     .filter(vehicle => matchesFilter(buildSnapshot({ vehicle, serverTimeMs }), filter))
-    .flatMap(vehicle => getPoint(vehicle) ?? []);
+    .flatMap(vehicle => getCoordinate(vehicle) ?? []);
   return [...positions, ...toCoordinates(filterRoute?.polyline ?? [])];
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { VehicleMarker } from '../../../components/map/VehicleMarker';
-import { getPoint } from '../../../helpers/distance';
+import { getCoordinate } from '../../../helpers/distance';
 import { useVehicle } from '../../../hooks/useVehicle';
 import type { VehicleStatus } from '../../../services/types';
 import type { LabelPlacement } from './placeLabels';
@@ -27,7 +27,7 @@ export const FleetVehicleMarker = memo(function FleetVehicleMarker({
   onPress,
 }: FleetVehicleMarkerProps) {
   const vehicle = useVehicle(vehicleId);
-  const coordinate = vehicle && getPoint(vehicle);
+  const coordinate = vehicle && getCoordinate(vehicle);
   if (!coordinate) {
     return null;
   }

@@ -1,11 +1,7 @@
 import Supercluster from 'supercluster';
 
-import {
-  type Coordinate,
-  getViewportBounds,
-  type Viewport,
-} from '../../../components/map/projection';
-import { getPoint } from '../../../helpers/distance';
+import { getViewportBounds, type Viewport } from '../../../components/map/projection';
+import { type Coordinate, getCoordinate } from '../../../helpers/distance';
 import type { VehicleSnapshot } from '../fleet/snapshots';
 
 /** Covers the map under the header and under a lowered sheet, and the start of a pan. */
@@ -38,7 +34,7 @@ export function clusterVehicles(
   const groups: MarkerGroup[] = [];
   const points: GeoJSON.Feature<GeoJSON.Point, { group: MarkerGroup }>[] = [];
   for (const snapshot of snapshots) {
-    const coordinate = getPoint(snapshot.vehicle);
+    const coordinate = getCoordinate(snapshot.vehicle);
     if (coordinate && snapshot.vehicle.id === selectedVehicleId) {
       groups.push({ coordinate, members: [snapshot] });
     } else if (coordinate && isNearViewport(coordinate)) {

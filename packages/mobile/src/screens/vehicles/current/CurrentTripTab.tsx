@@ -6,12 +6,12 @@ import { IconTile } from '../../../components/IconTile';
 import { Inset } from '../../../components/Inset';
 import { ListRow } from '../../../components/ListRow';
 import { RouteRow } from '../../../components/RouteRow';
-import { getPoint } from '../../../helpers/distance';
+import { getCoordinate } from '../../../helpers/distance';
 import { joinDetails, VEHICLE_NOUNS } from '../../../helpers/wording';
+import { useVehicleRuns } from '../../../hooks/tripQueries';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRoute } from '../../../hooks/useRoute';
 import { useVehicleProgress } from '../../../hooks/useVehicleProgress';
-import { useVehicleRuns } from '../../../services/trips';
 import type { Vehicle } from '../../../services/types';
 import { ActiveStopLine } from '../ActiveStopLine';
 import { MapSheetLayout } from '../MapSheetLayout';
@@ -37,7 +37,7 @@ export function CurrentTripTab({ vehicle }: CurrentTripTabProps) {
   const nextRun = findNextRun(useVehicleRuns(vehicle.id).data ?? [], progress.serverTimeMs);
   const route = useRoute(trip ? trip.routeId : (nextRun?.routeId ?? vehicle.routeId));
   const callDriver = useCallDriver(vehicle);
-  const position = getPoint(vehicle);
+  const position = getCoordinate(vehicle);
   // Otherwise the tiles would only repeat the headline's "Last seen".
   const hasStats = progress.status !== 'offline' || trip !== undefined || nextRun !== undefined;
 

@@ -1,9 +1,9 @@
 import { StatRow } from '../../../components/StatRow';
 import { StatTile } from '../../../components/StatTile';
 import { measureAge, NO_MEASUREMENT } from '../../../helpers/units';
+import { useAttendance } from '../../../hooks/tripQueries';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { VehicleProgress } from '../../../hooks/useVehicleProgress';
-import { useAttendance } from '../../../services/trips';
 import type { Route, Vehicle } from '../../../services/types';
 import { summarizeAttendance } from '../attendance/attendanceSummary';
 

@@ -8,8 +8,8 @@ import { RefreshableList } from '../../../components/RefreshableList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { groupItems } from '../../../helpers/collections';
 import { VEHICLE_NOUNS } from '../../../helpers/wording';
+import { usePastTrips } from '../../../hooks/tripQueries';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { usePastTrips } from '../../../services/trips';
 import type { TripSummary, Vehicle } from '../../../services/types';
 import { PastTripRow } from './PastTripRow';
 

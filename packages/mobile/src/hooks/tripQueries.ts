@@ -1,9 +1,9 @@
-// Queries for trips, runs, timetables, attendance and arrivals.
+// Query hooks for trips, runs, timetables, attendance and arrivals.
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { useApi } from '../hooks/useApi';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
-import { readData } from './api/readData';
+import { readData } from '../services/api/readData';
+import { useApi } from './useApi';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 /** The socket carries only the next stop's estimate. The server computes later stops on request. */
 const ESTIMATE_REFETCH_INTERVAL_MS = 10_000;
