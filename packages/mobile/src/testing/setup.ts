@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { serverClock } from '../services/serverClock';
 
@@ -22,6 +23,9 @@ jest.mock('react-native-safe-area-context', () => {
       createElement(library.SafeAreaProvider, { ...props, initialMetrics }),
   };
 });
+
+// The preset's window has a font scale of 2, which would put every test in the large-text layout.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 5000 });
 
