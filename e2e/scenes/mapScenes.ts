@@ -1,9 +1,12 @@
 import { createOrganization, postBoarding } from '../support/server';
 import { DEMO_USERS, type Phone, type Scenes } from './Phone';
 
+/** At some times no bus is late. */
+const LIST_HEADING = /Needs attention|On the road/;
+
 async function openMap(phone: Phone): Promise<void> {
   await phone.signIn();
-  await phone.waitForText('Needs attention');
+  await phone.waitForText(LIST_HEADING);
 }
 
 async function searchMap(phone: Phone, text: string): Promise<void> {
@@ -49,7 +52,7 @@ export const mapScenes: Scenes = {
   'map-card-offline-vehicle': phone => openVehicleCard(phone, 'Bus 31'),
   'map-location-denied': async phone => {
     await phone.signIn(DEMO_USERS.member, { location: 'denied' });
-    await phone.waitForText('Needs attention');
+    await phone.waitForText(LIST_HEADING);
   },
   'map-offline': async phone => {
     await openMap(phone);
