@@ -168,7 +168,8 @@ LOGGING: dict[str, Any] = {
             "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
         },
     },
-    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    # Libraries' DEBUG records hold template contexts and socket frames, and so tracker keys and tokens.
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting", "level": "INFO"}},
     "root": {"handlers": ["stderr"], "level": env.str("LOG_LEVEL", default="WARNING")},
     "loggers": {
         name: {"handlers": [], "level": "NOTSET", "propagate": True}

@@ -4,8 +4,8 @@ import logging
 import re
 
 # Tracker keys, invitation tokens and password reset tokens are path segments.
-SECRET_PATH_PATTERN = re.compile(r"(/ingest/osmand/|/console/invitations?/|/console/(?:password-)?reset/)[^\s\"']+")
-QUERY_STRING_PATTERN = re.compile(r"(?<=\w)\?[^\s\"']+")
+SECRET_PATH_PATTERN = re.compile(r"(/ingest/osmand/|/console/invitation/|/console/reset/)[^\s\"']+")
+QUERY_STRING_PATTERN = re.compile(r"(?<=[\w/])\?[^\s\"']+")
 # PostgreSQL repeats the offending row's values on these lines of an error.
 DATABASE_DETAIL_PATTERN = re.compile(r"^(DETAIL|CONTEXT|LINE \d+): .*$", re.MULTILINE)
 
