@@ -2,15 +2,14 @@
 
 from typing import Any
 
-from django.db.models import Model, QuerySet
 from django.db.models.signals import m2m_changed, post_delete, post_save, pre_delete
 from django.dispatch import receiver
 
 from waybell.accounts.models import Organization, OrganizationScopedModel
+from waybell.core.deletion import is_cascade_deletion
 from waybell.fleet.models import (
     Holiday,
     Route,
-    RouteStop,
     RunAssignment,
     ScheduledRun,
     ServiceException,
@@ -20,7 +19,7 @@ from waybell.fleet.models import (
     VehicleState,
 )
 from waybell.fleet.publishing import publish_site_change, publish_timetable_change, publish_vehicles
-from waybell.fleet.services import remove_stop_from_routes
+from waybell.fleet.services import remove_route_from_exceptions, remove_stop_from_routes
 from waybell.fleet.timetable import invalidate_timetable
 
 TIMETABLE_MODELS = (Route, Stop, ScheduledRun, Holiday, ServiceException, RunAssignment)
@@ -44,16 +43,16 @@ def handle_organization_save(instance: Organization, **kwargs: Any) -> None:
     invalidate_timetable(instance.id)
 
 
-@receiver(post_save, sender=RouteStop)
-def handle_route_stop_save(instance: RouteStop, **kwargs: Any) -> None:
-    """realign_runs publishes the change, once for all of the route's stops."""
-    invalidate_timetable(instance.route.organization_id)
-
-
 @receiver(pre_delete, sender=Stop)
 def handle_stop_deletion(instance: Stop, origin: object, **kwargs: Any) -> None:
-    if not _is_cascade(instance, origin):
+    if not is_cascade_deletion(instance, origin):
         remove_stop_from_routes(stop=instance)
+
+
+@receiver(pre_delete, sender=Route)
+def handle_route_deletion(instance: Route, origin: object, **kwargs: Any) -> None:
+    if not is_cascade_deletion(instance, origin):
+        remove_route_from_exceptions(route=instance)
 
 
 @receiver(m2m_changed, sender=Vehicle.routes.through)
@@ -68,14 +67,9 @@ def handle_timetable_save(instance: OrganizationScopedModel, **kwargs: Any) -> N
 
 
 def handle_deletion(instance: OrganizationScopedModel, origin: object, **kwargs: Any) -> None:
-    if not _is_cascade(instance, origin):
+    """In a cascade, the handler of the record that caused it publishes."""
+    if not is_cascade_deletion(instance, origin):
         publish_timetable_change(instance.organization_id)
-
-
-def _is_cascade(instance: Model, origin: object) -> bool:
-    """Return whether instance is deleted because of a record of another model, whose own handler publishes."""
-    origin_model = origin.model if isinstance(origin, QuerySet) else type(origin)
-    return not isinstance(instance, origin_model)
 
 
 for model in TIMETABLE_MODELS:

@@ -16,15 +16,15 @@ from waybell.fleet.gtfs.feed import Feed, FeedRoute, FeedRun
 from waybell.fleet.gtfs.patterns import Pattern, PatternKey, build_patterns
 from waybell.fleet.gtfs.reader import read_feed
 from waybell.fleet.gtfs.tables import GtfsError
+from waybell.fleet.locks import lock_imports
 from waybell.fleet.models import ROUTE_COLORS, Mode, Route, RouteStop, ScheduledRun, Stop
+from waybell.fleet.models.limits import MAX_NAME_LENGTH, MAX_SHORT_NAME_LENGTH
 from waybell.fleet.publishing import batch_fleet_changes
 from waybell.fleet.stop_times import format_stop_time
 
 ModelT = TypeVar("ModelT", bound=Model)
 
 BATCH_SIZE = 500
-MAX_NAME_LENGTH = 120
-MAX_SHORT_NAME_LENGTH = 12
 # Feeds use these for "no color", and either is invisible on one of the map's themes.
 UNUSABLE_COLORS = ("", "#000000", "#FFFFFF")
 RUN_FIELDS = ("route", "name", "stop_times", "days", "start_date", "end_date", "added_dates", "removed_dates")
@@ -60,8 +60,7 @@ def store_feed(*, organization: Organization, feed: Feed, mode: str | None = Non
         )
     patterns = build_patterns(feed)
     with batch_fleet_changes(organization.id):
-        # Serializes concurrent imports, which would otherwise both create the same routes.
-        Organization.objects.select_for_update(no_key=True).get(id=organization.id)
+        lock_imports(organization.id)
         stop_ids = _store_stops(organization, feed)
         route_ids = _store_routes(organization, patterns, stop_ids, mode)
         _store_runs(organization, patterns, route_ids)

@@ -5,7 +5,12 @@ from django.db import models
 
 from waybell.accounts.models import Mode, OrganizationScopedModel
 from waybell.core.models import UuidModel
-from waybell.fleet.models.validators import LATITUDE_VALIDATORS, LONGITUDE_VALIDATORS
+from waybell.fleet.models.limits import (
+    LATITUDE_VALIDATORS,
+    LONGITUDE_VALIDATORS,
+    MAX_NAME_LENGTH,
+    MAX_SHORT_NAME_LENGTH,
+)
 
 # Default route colors. They avoid the green, orange and gray of vehicle statuses, and carry white text.
 ROUTE_COLORS = ("#0761E0", "#8A3FD1", "#0B7F86", "#C2257C", "#3F3FB5", "#8A5A44", "#0A6FA8", "#9D174D")
@@ -19,7 +24,7 @@ class StopKind(models.TextChoices):
 
 
 class Stop(OrganizationScopedModel):
-    name = models.CharField(max_length=120)
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
     lat = models.FloatField("latitude", validators=LATITUDE_VALIDATORS)
     lng = models.FloatField("longitude", validators=LONGITUDE_VALIDATORS)
     kind = models.CharField(max_length=10, choices=StopKind, default=StopKind.PICKUP)
@@ -48,9 +53,9 @@ class Stop(OrganizationScopedModel):
 class Route(OrganizationScopedModel):
     """One sequence of stops. The opposite direction is another route."""
 
-    name = models.CharField(max_length=120)
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
     short_name = models.CharField(
-        max_length=12, blank=True, help_text="A few characters for the route's badge, such as 12."
+        max_length=MAX_SHORT_NAME_LENGTH, blank=True, help_text="A few characters for the route's badge, such as 12."
     )
     color = models.CharField(
         max_length=7,
@@ -85,8 +90,7 @@ class Route(OrganizationScopedModel):
 class RouteStop(UuidModel):
     """One visit of a route to a stop. A route can visit a stop more than once.
 
-    Change these rows through services.set_route_stops, or call services.realign_runs afterwards,
-    because the stop times of the route's runs refer to them by index.
+    Change these rows through services.set_route_stops, because the stop times of runs refer to them by index.
     """
 
     route = models.ForeignKey(Route, on_delete=models.CASCADE, related_name="route_stops", db_index=False)

@@ -8,6 +8,7 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
 from waybell.accounts.models import OrganizationScopedModel
+from waybell.fleet.models.limits import MAX_NAME_LENGTH
 from waybell.fleet.models.routes import Route
 from waybell.fleet.models.vehicles import Vehicle
 
@@ -28,7 +29,7 @@ class ScheduledRun(OrganizationScopedModel):
     """One departure of a route, and the dates on which it operates."""
 
     route = models.ForeignKey(Route, on_delete=models.CASCADE, related_name="runs")
-    name = models.CharField(max_length=120)
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
     vehicle = models.ForeignKey(Vehicle, on_delete=models.SET_NULL, null=True, blank=True, related_name="runs")
     # One value for each RouteStop. As in GTFS, values are seconds from 12 hours before noon of the
     # service date, so they pass 24 hours if the run crosses midnight.
@@ -64,7 +65,7 @@ class ScheduledRun(OrganizationScopedModel):
 class Holiday(OrganizationScopedModel):
     """A date, or a range of dates, on which only runs with runs_on_holidays operate."""
 
-    name = models.CharField(max_length=120)
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
     date = models.DateField()
     end_date = models.DateField("last date", null=True, blank=True, help_text="For a break of several days.")
 
@@ -91,7 +92,7 @@ class ServiceException(OrganizationScopedModel):
     """Delays or cancels runs on one service date."""
 
     date = models.DateField()
-    reason = models.CharField(max_length=120, blank=True, help_text="For example: Snow day.")
+    reason = models.CharField(max_length=MAX_NAME_LENGTH, blank=True, help_text="For example: Snow day.")
     kind = models.CharField("change", max_length=10, choices=ServiceExceptionKind)
     delay_minutes = models.SmallIntegerField(
         default=0,

@@ -4,11 +4,11 @@ from django.core.exceptions import ValidationError
 from django.db import models
 
 from waybell.accounts.models import Mode, OrganizationScopedModel
-from waybell.fleet.models.validators import LATITUDE_VALIDATORS, LONGITUDE_VALIDATORS
+from waybell.fleet.models.limits import LATITUDE_VALIDATORS, LONGITUDE_VALIDATORS, MAX_NAME_LENGTH
 
 
 class Site(OrganizationScopedModel):
-    name = models.CharField(max_length=120)
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
     address = models.CharField(max_length=200, blank=True)
     lat = models.FloatField("latitude", null=True, blank=True, validators=LATITUDE_VALIDATORS)
     lng = models.FloatField("longitude", null=True, blank=True, validators=LONGITUDE_VALIDATORS)

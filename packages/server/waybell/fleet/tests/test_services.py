@@ -1,9 +1,15 @@
 import pytest
 from django.db import connection
 
-from waybell.fleet.models import ScheduledRun, Stop, TimetableVersion
+from waybell.fleet.models import Route, ScheduledRun, ServiceException, Stop, TimetableVersion
 from waybell.fleet.services import set_route_stops
-from waybell.fleet.tests.factories import RouteFactory, ScheduledRunFactory, StopFactory, VehicleFactory
+from waybell.fleet.tests.factories import (
+    RouteFactory,
+    ScheduledRunFactory,
+    ServiceExceptionFactory,
+    StopFactory,
+    VehicleFactory,
+)
 
 
 @pytest.fixture
@@ -63,6 +69,25 @@ def test_route_without_stops_loses_its_runs(run):
     set_route_stops(route=run.route, stops=[])
 
     assert not ScheduledRun.objects.exists()
+
+
+@pytest.mark.parametrize("route_count", [1, 2])
+def test_cancellation_of_deleted_routes_does_not_spread_to_all_routes(route_count, organization):
+    routes = RouteFactory.create_batch(route_count, organization=organization)
+    ServiceExceptionFactory(organization=organization, routes=routes)
+
+    Route.objects.all().delete()
+
+    assert not ServiceException.objects.exists()
+
+
+def test_cancellation_outlives_one_of_its_routes(organization):
+    deleted_route, kept_route = RouteFactory.create_batch(2, organization=organization)
+    ServiceExceptionFactory(organization=organization, routes=[deleted_route, kept_route])
+
+    deleted_route.delete()
+
+    assert list(ServiceException.objects.get().routes.all()) == [kept_route]
 
 
 def test_deleting_an_organization_leaves_no_fleet_rows(organization, run):
