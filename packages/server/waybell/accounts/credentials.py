@@ -8,7 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from waybell.accounts.errors import AccountDisabledError, BadCredentialsError, LoginLockedError
-from waybell.accounts.models import LoginAttemptCounter, User, normalize_email
+from waybell.accounts.models import MAX_EMAIL_LENGTH, LoginAttemptCounter, User, normalize_email
 from waybell.accounts.signals import login_locked
 
 MAX_FAILURE_COUNT = 5
@@ -18,6 +18,9 @@ LOCKOUT_DURATION = timedelta(minutes=15)
 def verify_credentials(*, email: str, password: str) -> User:
     """Return the active user, or raise BadCredentialsError, AccountDisabledError or LoginLockedError."""
     email = normalize_email(email)
+    # Some letters have a longer lower-case form, so a validated address can exceed the limit here.
+    if len(email) > MAX_EMAIL_LENGTH:
+        raise BadCredentialsError
     # The row lock serializes attempts, so parallel requests cannot exceed MAX_FAILURE_COUNT.
     with transaction.atomic():
         counter = _lock_attempt_counter(email)

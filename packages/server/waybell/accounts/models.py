@@ -9,6 +9,7 @@ from django.db.models.functions import Lower
 from waybell.core.models import UuidModel
 from waybell.core.phone_numbers import MAX_PHONE_LENGTH
 
+MAX_EMAIL_LENGTH = 254
 MAX_NAME_LENGTH = 80
 MAX_LOGO_TEXT_LENGTH = 4
 MAX_PUSH_TOKEN_LENGTH = 255
@@ -90,6 +91,7 @@ class User(UuidModel, AbstractBaseUser):
     photo = models.FileField(upload_to="photos", blank=True)
     push_token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, blank=True)
     is_active = models.BooleanField(default=True)
+    password_reset_sent_at = models.DateTimeField(null=True, editable=False)
     active_organization = models.ForeignKey(
         Organization, on_delete=models.SET_NULL, null=True, blank=True, related_name="+"
     )

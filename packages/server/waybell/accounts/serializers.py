@@ -10,6 +10,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from waybell.accounts.models import (
+    MAX_EMAIL_LENGTH,
     MAX_LOGO_TEXT_LENGTH,
     MAX_NAME_LENGTH,
     MAX_PUSH_TOKEN_LENGTH,
@@ -29,7 +30,7 @@ ModelT = TypeVar("ModelT", bound=Model)
 
 
 class LoginSerializer(CamelCaseSerializer[None]):
-    email = serializers.CharField(max_length=254)
+    email = serializers.CharField(max_length=MAX_EMAIL_LENGTH)
     password = serializers.CharField(max_length=1024, trim_whitespace=False)
 
 

@@ -107,3 +107,7 @@ def test_successful_login_resets_the_failure_count(log_in, member):
     fail_logins(log_in, member.email, MAX_FAILURE_COUNT - 1)
 
     assert log_in(member.email).status_code == 200
+
+
+def test_address_that_is_too_long_in_lower_case_is_bad_credentials(log_in):
+    assert log_in("İ" * 250).json()["code"] == "bad_credentials"
