@@ -10,4 +10,5 @@ urlpatterns = [
     path("", include("waybell.console.urls")),
 ]
 
-handler404 = "waybell.core.views.render_not_found"
+handler404 = "waybell.core.error_views.render_not_found"
+handler500 = "waybell.core.error_views.render_server_error"

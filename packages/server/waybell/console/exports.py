@@ -14,8 +14,8 @@ from waybell.trips.models import Attendance, Trip
 
 MAX_EXPORT_ROW_COUNT = 250_000
 CHUNK_SIZE = 2_000
-# What a spreadsheet would run as a formula, or would turn into a number that loses zeros or digits.
-REINTERPRETED_TEXT_PATTERN = re.compile(r"\s*[=+\-@＝＋－＠]|[\t\r\n]|(?:0\d+|\d{12,}|\d+[eE]\d+)\Z")
+# What a spreadsheet would run as a formula, or turn into a date or into a number that loses zeros or digits.
+REINTERPRETED_TEXT_PATTERN = re.compile(r"\s*[=+\-@＝＋－＠]|[\t\r\n]|(?:0\d+|\d{12,}|\d+(?:[-/.,:eE]\d+)+)\Z")
 
 Cell = str | int | float | datetime | None
 

@@ -21,14 +21,17 @@ TOKEN_SALT = "waybell.console.invitation"
 
 def get_invitation_url(invitation: Invitation) -> str:
     """The link proves ownership of the e-mail address, so the console never shows it to the inviting admin."""
-    token = Signer(salt=TOKEN_SALT, sep=".").sign(invitation.id.hex)
+    token = _get_signer().sign(invitation.id.hex)
     return settings.PUBLIC_URL + reverse("console-invitation", args=[token])
 
 
-def find_invitation(token: str) -> Invitation | None:
-    """Return the invitation, unless token is forged or the invitation is expired, accepted or withdrawn."""
+def lock_invitation(token: str) -> Invitation | None:
+    """Return the invitation, unless token is forged or the invitation is expired, accepted or withdrawn.
+
+    The row lock makes the second request of a double click wait, and then find the invitation accepted.
+    """
     with suppress(BadSignature, Invitation.DoesNotExist):
-        invitation = Invitation.objects.get(id=Signer(salt=TOKEN_SALT, sep=".").unsign(token))
+        invitation = Invitation.objects.select_for_update().get(id=_get_signer().unsign(token))
         if not invitation.is_expired:
             return invitation
     return None
@@ -42,7 +45,8 @@ def send_invitation(*, invitation: Invitation) -> bool:
     subject = " ".join(f"Join {invitation.organization.name} on Waybell".split())
     try:
         send_mail(subject, render_to_string("console/mail/invitation.txt", context), None, [invitation.email])
-    except OSError as error:
+    # UnicodeError means that the address's domain has no ASCII form.
+    except (OSError, UnicodeError) as error:
         logger.warning("Cannot send invitation %s: %s", invitation.id, error)
         return False
     return True
@@ -57,3 +61,7 @@ def accept_invitation(*, invitation: Invitation, user: User) -> None:
         user.active_organization = invitation.organization
         user.save(update_fields=["active_organization"])
     invitation.delete()
+
+
+def _get_signer() -> Signer:
+    return Signer(salt=TOKEN_SALT, sep=".")

@@ -4,8 +4,8 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
-from django.core.exceptions import ImproperlyConfigured, PermissionDenied
-from django.http import HttpRequest, HttpResponse
+from django.core.exceptions import ImproperlyConfigured, PermissionDenied, ValidationError
+from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import SimpleTemplateResponse
 from django.urls import URLPattern
@@ -15,7 +15,8 @@ from unfold.sites import UnfoldAdminSite
 
 from waybell.console.scoping import get_administered_organizations, get_organization, select_posted_organization
 from waybell.console.views.autocomplete import AutocompleteView
-from waybell.console.views.errors import render_forbidden
+from waybell.console.views.errors import render_forbidden, render_not_found
+from waybell.console.views.rate_limit import limit_anonymous_posts
 
 View = Callable[..., HttpResponse]
 
@@ -41,8 +42,14 @@ class ConsoleSite(UnfoldAdminSite):
                     return response.render() if isinstance(response, SimpleTemplateResponse) else response
             except PermissionDenied:
                 return render_forbidden(request)
+            # Django's admin passes ids from the query string to querysets, which reject a malformed UUID.
+            except (Http404, ValidationError):
+                return render_not_found(request)
 
         return super().admin_view(call_in_organization, cacheable)
+
+    def login(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        return limit_anonymous_posts(super().login)(request, extra_context)
 
     def register(self, model_or_iterable: Any, admin_class: Any = None, **options: Any) -> None:
         if not getattr(admin_class, "is_organization_scoped", False):

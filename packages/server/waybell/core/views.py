@@ -1,5 +1,3 @@
-from django.http import HttpRequest, HttpResponse, JsonResponse
-from django.views.defaults import page_not_found
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
 from rest_framework.permissions import AllowAny
@@ -27,10 +25,3 @@ class HealthView(APIView):
         health = check_health()
         status_code = status.HTTP_200_OK if health.database else status.HTTP_503_SERVICE_UNAVAILABLE
         return Response(HealthSerializer(health).data, status=status_code)
-
-
-def render_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:
-    """Answer an unknown console path with a page, and any other unknown path with an API error."""
-    if request.path.startswith("/console/"):
-        return page_not_found(request, exception)
-    return JsonResponse({"code": "not_found", "detail": "No such path."}, status=status.HTTP_404_NOT_FOUND)

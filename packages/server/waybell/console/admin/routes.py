@@ -43,7 +43,10 @@ class StopForm(CoordinatesForm):
 class StopAdmin(ScopedModelAdmin):
     icon = "location_on"
     empty_text = "Each stop needs a name, a latitude and a longitude. Import them, or add them one by one."
-    deletion_note = "Routes and runs no longer call there. Past trips, attendance and alerts are kept."
+    deletion_note = (
+        "Routes and runs no longer call there, and a route that loses all its stops loses its runs. "
+        "Past trips, attendance and alerts are kept."
+    )
     list_links = [build_import_link("stops")]
     form = StopForm
     fields = ["name", "kind", "lat", "lng", "external_id"]
@@ -78,6 +81,9 @@ class RouteStopInline(ScopedInline):
     verbose_name = "stop"
     verbose_name_plural = "Stops, in driving order"
 
+    class Media:
+        js = ["console/route_stops.js"]
+
     def get_formset(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
         return super().get_formset(request, obj, formset=RouteStopFormSet, validate_min=True, **kwargs)
 
@@ -86,7 +92,10 @@ class RouteStopInline(ScopedInline):
 class RouteAdmin(ScopedModelAdmin):
     icon = "route"
     empty_text = "A route is a list of stops in driving order. Importing a timetable creates routes and their runs."
-    deletion_note = "Runs are deleted with their route. Stops, past trips, attendance and alerts are kept."
+    deletion_note = (
+        "Its runs are deleted too, and so are service changes for no other route. "
+        "Stops, past trips, attendance and alerts are kept."
+    )
     list_links = [build_import_link("timetable", "Import timetable")]
     change_form_before_template = "console/route_summary.html"
     form = RouteForm

@@ -30,10 +30,10 @@ STATUS_TONES = {
 }
 
 
-def format_age(moment: datetime | None) -> str:
-    if moment is None:
+def format_age(event_time: datetime | None) -> str:
+    if event_time is None:
         return "Never"
-    return "Just now" if (timezone.now() - moment).total_seconds() < 60 else f"{timesince(moment, depth=1)} ago"
+    return "Just now" if (timezone.now() - event_time).total_seconds() < 60 else f"{timesince(event_time, depth=1)} ago"
 
 
 class TrackerStatusFilter(admin.SimpleListFilter):

@@ -1,27 +1,29 @@
 """Forms for signing in, resetting a password and accepting an invitation."""
 
+from datetime import timedelta
 from math import ceil
 from typing import Any
 
 from django import forms
 from django.contrib.auth import forms as auth_forms
 from django.contrib.auth.password_validation import validate_password
-from django.core.cache import cache
 from django.core.exceptions import ValidationError
+from django.utils import timezone
 from unfold.widgets import UnfoldAdminEmailInputWidget, UnfoldAdminPasswordToggleWidget, UnfoldAdminTextInputWidget
 
 from waybell.accounts.credentials import clear_lockout, verify_credentials
 from waybell.accounts.errors import AccountDisabledError, BadCredentialsError, LoginLockedError
-from waybell.accounts.models import MAX_NAME_LENGTH, Role, User, normalize_email
+from waybell.accounts.models import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, Role, User, normalize_email
 from waybell.console.forms.widgets import build_new_password_field
 
 PASSWORD_HELP_TEXT = "At least 10 characters. The same password opens the app and the console."
-RESET_EMAIL_INTERVAL_SECONDS = 60
+# Limits how fast a stranger can fill a user's inbox.
+RESET_EMAIL_INTERVAL = timedelta(minutes=5)
 
 
 def build_email_field() -> forms.EmailField:
     widget = UnfoldAdminEmailInputWidget(attrs={"autocomplete": "username", "autofocus": True})
-    return forms.EmailField(label="E-mail", max_length=254, widget=widget)
+    return forms.EmailField(label="E-mail", max_length=MAX_EMAIL_LENGTH, widget=widget)
 
 
 class LoginForm(auth_forms.AuthenticationForm):
@@ -56,8 +58,10 @@ class PasswordResetRequestForm(auth_forms.PasswordResetForm):
 
     def get_users(self, email: str) -> list[User]:
         users = User.objects.filter(email=normalize_email(email), is_active=True)
-        # Limits how fast a stranger can fill the user's inbox.
-        return [user for user in users if cache.add(f"password-reset:{user.id}", True, RESET_EMAIL_INTERVAL_SECONDS)]
+        now = timezone.now()
+        # One conditional update, so that only one of several simultaneous requests sends an e-mail.
+        due_users = users.exclude(password_reset_sent_at__gt=now - RESET_EMAIL_INTERVAL)
+        return list(users) if due_users.update(password_reset_sent_at=now) else []
 
 
 class NewPasswordForm(auth_forms.SetPasswordForm):  # type: ignore[type-arg]  # Generic only in the stubs.
@@ -67,6 +71,7 @@ class NewPasswordForm(auth_forms.SetPasswordForm):  # type: ignore[type-arg]  # 
     def save(self, commit: bool = True) -> User:
         """Saving the password revokes the user's app tokens, sockets and console sessions."""
         self.user.push_token = ""
+        self.user.password_reset_sent_at = None
         clear_lockout(user=self.user)
         return super().save(commit)
 

@@ -18,7 +18,7 @@ from waybell.fleet.models import Route
 from waybell.trips.models import Trip, TripState
 
 MAX_OFFERED_TRIP_COUNT = 25
-# A line that comes no nearer than this to the first stop belongs to another place, or has swapped coordinates.
+# A line that comes no nearer than this to the first stop belongs to another route, or has swapped coordinates.
 MAX_FIRST_STOP_DISTANCE_METERS = 25_000
 
 

@@ -3,15 +3,16 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from django.db import connection, transaction
+from django.db import transaction
 
 from waybell.accounts.models import Organization
 from waybell.console.imports import timetable_sheet
-from waybell.console.imports.places import SiteResource, StopResource
 from waybell.console.imports.report import ImportReport
 from waybell.console.imports.spreadsheet import Column, Row, read_table
+from waybell.console.imports.stops_and_sites import SiteResource, StopResource
 from waybell.console.imports.timetable import import_timetable
 from waybell.console.imports.vehicles import VehicleResource
+from waybell.fleet.locks import lock_imports
 from waybell.fleet.publishing import batch_fleet_changes
 
 
@@ -90,7 +91,7 @@ def import_file(
     """Import every row, or none if is_preview is set or a row has an error. Raise SpreadsheetError if unreadable."""
     table = read_table(file_name=file_name, content=content, columns=importer.columns, sheet_name=importer.name)
     with transaction.atomic():
-        _lock_imports(organization)
+        lock_imports(organization.id)
         with batch_fleet_changes(organization.id):
             report = importer.import_rows(organization, table.rows)
         if is_preview or report.errors:
@@ -98,12 +99,3 @@ def import_file(
     report.errors.sort()
     report.ignored_headers = table.ignored_headers
     return report
-
-
-def _lock_imports(organization: Organization) -> None:
-    """Without this, two simultaneous imports of one file would both create its records.
-
-    It is an advisory lock because ingest locks the organization's row, and must not wait for an import.
-    """
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [f"import:{organization.id}"])

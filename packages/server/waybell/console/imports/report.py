@@ -36,6 +36,10 @@ class ImportReport:
     """The name, latitude and longitude of each row that has coordinates."""
     ignored_headers: list[str] = field(default_factory=list)
 
+    def add_removal_warning(self, row_number: int, column_name: str, stored_value: str) -> None:
+        message = f"This is empty, so “{stored_value}” will be removed. To keep it, fill it in or delete the column."
+        self.warnings.append(Problem(row_number, column_name, message))
+
     def count_actions(self) -> dict[Action, int]:
         counts = Counter(change.action for change in self.changes)
         return {action: counts[action] for action in Action}

@@ -132,6 +132,8 @@ class RecordResource(ModelResource):
                 details += [f"{field.column_name}: {value}"] if value and field is not self._import_fields[0] else []
             elif value != (previous_value := _format_value(row_result.original, field.attribute)):
                 details.append(f"{field.column_name}: {value or 'empty'} (was {previous_value or 'empty'})")
+                if not value:
+                    self.report.add_removal_warning(row.number, field.column_name, previous_value)
         action = ACTIONS_BY_IMPORT_TYPE[row_result.import_type]
         self.report.changes.append(Change(row.number, action, str(row_result.instance), " · ".join(details)))
 

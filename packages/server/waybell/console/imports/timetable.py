@@ -11,10 +11,20 @@ from waybell.console.imports.cells import format_days, format_time
 from waybell.console.imports.report import Action, Change, ImportReport, Problem
 from waybell.console.imports.spreadsheet import Row
 from waybell.console.imports.text import get_match_key
-from waybell.console.imports.timetable_sheet import LAST_DATE, MAX_NAME_LENGTH, ROUTE, RUN, SheetRun, TimetableReader
+from waybell.console.imports.timetable_sheet import (
+    FIRST_DATE,
+    LAST_DATE,
+    ROUTE,
+    RUN,
+    VEHICLE,
+    SheetRun,
+    TimetableReader,
+)
 from waybell.fleet.models import ROUTE_COLORS, Route, RouteStop, ScheduledRun
+from waybell.fleet.models.limits import MAX_NAME_LENGTH
 
 RUN_FIELD_NAMES = ["route", "vehicle", "stop_times", "days", "start_date", "end_date"]
+OPTIONAL_COLUMNS_BY_FIELD_NAME = {"vehicle": VEHICLE, "start_date": FIRST_DATE, "end_date": LAST_DATE}
 BATCH_SIZE = 2_000
 # A route's badge is the number in its name, such as 12 in "Route 12 North".
 SHORT_NAME_PATTERN = re.compile(r"\b[A-Z]?\d{1,4}[A-Z]?\b")
@@ -136,6 +146,9 @@ class TimetableWriter:
         attributes = {"route_id": route.id, **sheet_run.attributes}
         is_changed = has_new_stops or any(getattr(run, name) != value for name, value in attributes.items())
         for name, value in attributes.items():
+            if value is None and (previous_value := getattr(run, name)) is not None:
+                column_name = OPTIONAL_COLUMNS_BY_FIELD_NAME[name].name
+                self.report.add_removal_warning(sheet_run.row_number, column_name, str(previous_value))
             setattr(run, name, value)
         if run.start_date and run.end_date and run.end_date < run.start_date:
             self.report.errors.append(Problem(sheet_run.row_number, LAST_DATE.name, "This is before the first date."))

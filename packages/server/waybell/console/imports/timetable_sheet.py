@@ -14,8 +14,8 @@ from waybell.console.imports.text import get_match_key
 from waybell.console.imports.vehicles import VEHICLE_ALIASES
 from waybell.console.run_times import TimeOrderError, complete_stop_times
 from waybell.fleet.models import Stop, Vehicle
+from waybell.fleet.models.limits import MAX_NAME_LENGTH
 
-MAX_NAME_LENGTH = 120
 MAX_RUN_STOP_COUNT = 400
 # A departure from 1:00 until this time is more often an afternoon time without its PM.
 EARLIEST_USUAL_DEPARTURE_SECONDS = 4 * 3600 + 30 * 60

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from django.core.cache import cache
 from django.test import Client
 from django.urls import reverse
 from django.utils import timezone
@@ -9,6 +10,7 @@ from django.utils import timezone
 from waybell.accounts.credentials import MAX_FAILURE_COUNT
 from waybell.accounts.models import Role
 from waybell.accounts.tests.factories import PASSWORD, MembershipFactory
+from waybell.console.forms.access import RESET_EMAIL_INTERVAL
 from waybell.console.tests.pages import find_link, get_text, get_url, read_form_values, submit_form
 from waybell.fleet.models import Site
 from waybell.fleet.tests.factories import SiteFactory
@@ -138,6 +140,24 @@ def test_repeated_reset_requests_send_one_email(member, mailoutbox):
     assert len(mailoutbox) == 1
 
 
+def test_reset_limit_does_not_depend_on_the_process_cache(member, mailoutbox):
+    request_reset(member.email)
+    cache.clear()
+
+    request_reset(member.email)
+
+    assert len(mailoutbox) == 1
+
+
+def test_reset_can_be_requested_again_after_the_interval(member, mailoutbox):
+    request_reset(member.email)
+
+    with time_machine.travel(timezone.now() + RESET_EMAIL_INTERVAL):
+        request_reset(member.email)
+
+    assert len(mailoutbox) == 2
+
+
 def test_admin_changes_own_password(console, admin):
     passwords = {"old_password": PASSWORD, "new_password1": NEW_PASSWORD, "new_password2": NEW_PASSWORD}
 
@@ -145,13 +165,3 @@ def test_admin_changes_own_password(console, admin):
 
     admin.refresh_from_db()
     assert admin.check_password(NEW_PASSWORD)
-
-
-def test_form_without_its_csrf_token_is_refused_in_words(admin):
-    client = Client(enforce_csrf_checks=True)
-    client.force_login(admin)
-
-    response = client.post(get_url("fleet_site_add"), {"name": "Yard"})
-
-    assert response.status_code == 403
-    assert "This form has expired" in get_text(response)

@@ -56,7 +56,9 @@ def test_alert_has_its_measurements(console, organization):
     assert "speed kmh: 74" in row["Details"]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+1", "-1", "@SUM(A1)", " =1", "\t1", "00421", "1234567890123456", "12E4"])
+@pytest.mark.parametrize(
+    "text", ["=1+1", "+1", "-1", "@SUM(A1)", " =1", "\t1", "00421", "1234567890123456", "12E4", "12-3", "1.10"]
+)
 def test_cell_that_a_spreadsheet_would_reinterpret_stays_text(text, console, organization):
     create_scan(organization, student_ref=text)
 

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from io import StringIO
 from smtplib import SMTPException
@@ -5,13 +6,17 @@ from unittest.mock import patch
 
 import pytest
 import time_machine
+from django.contrib.auth.models import AnonymousUser
 from django.core.management import CommandError, call_command
+from django.db import connection
 from django.utils import timezone
 
 from waybell.accounts.models import Membership, Organization, Role, User
 from waybell.accounts.tests.factories import PASSWORD, MembershipFactory, UserFactory
+from waybell.console.invitations import get_invitation_url
 from waybell.console.models import Invitation
 from waybell.console.tests.pages import find_link, get_record_url, get_text, get_url, submit_form
+from waybell.console.views.public import handle_invitation
 
 NEW_ACCOUNT = {"name": "Dana Reyes", "password": "a-long-new-password"}
 
@@ -206,3 +211,25 @@ def test_admin_can_leave_when_another_remains(console, organization, admin):
     submit_form(console, get_record_url(admin.memberships.get(), "delete"))
 
     assert not Membership.objects.filter(user=admin).exists()
+
+
+def test_address_that_cannot_be_encoded_is_reported_as_not_sent(console):
+    assert "was not sent" in get_text(invite(console, f"dana@{'ü' * 60}.org"))
+
+
+def test_simultaneous_acceptances_create_one_account(transactional_db, organization, rf):
+    invitation = Invitation.objects.create(organization=organization, email="dana@example.org")
+    token = get_invitation_url(invitation).split("/")[-2]
+
+    def accept_invitation(_):
+        request = rf.post("/", NEW_ACCOUNT)
+        request.user = AnonymousUser()
+        try:
+            return handle_invitation(request, token).status_code
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor() as executor:
+        status_codes = sorted(executor.map(accept_invitation, range(2)))
+
+    assert status_codes == [200, 404]

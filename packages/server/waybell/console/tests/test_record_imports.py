@@ -171,3 +171,11 @@ def test_query_count_does_not_grow_with_rows(organization, django_assert_max_num
 
     with django_assert_max_num_queries(40):
         import_csv(organization, "vehicles", f"Vehicle,Plate,Site\n{rows}")
+
+
+def test_preview_warns_that_an_empty_cell_removes_a_value(console, organization):
+    VehicleFactory(organization=organization, label="Bus 1", device_id="tracker-1")
+
+    response = preview_import(console, "vehicles", "Vehicle,Plate,Device ID\nBus 1,A1,")
+
+    assert "“tracker-1” will be removed" in get_text(response)

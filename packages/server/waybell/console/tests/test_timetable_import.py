@@ -116,3 +116,11 @@ def test_afternoon_run_without_pm_is_flagged(organization):
     (warning,) = import_rows(organization, [row.replace(" PM", "") for row in AFTERNOON]).warnings
 
     assert "If you mean the afternoon, add PM" in warning.message
+
+
+def test_empty_vehicle_cells_warn_that_the_assignment_is_removed(organization):
+    import_rows(organization, MORNING)
+
+    report = import_rows(organization, [row.replace("007", "") for row in MORNING])
+
+    assert "“007” will be removed" in report.warnings[0].message

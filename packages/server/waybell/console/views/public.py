@@ -16,7 +16,7 @@ from django.views.decorators.debug import sensitive_post_parameters
 
 from waybell.accounts.models import Role, User
 from waybell.console.forms.access import NewAccountForm, NewPasswordForm, PasswordResetRequestForm
-from waybell.console.invitations import accept_invitation, find_invitation
+from waybell.console.invitations import accept_invitation, lock_invitation
 from waybell.console.scoping import SESSION_KEY
 from waybell.console.views.base import ConsolePageMixin
 
@@ -26,7 +26,7 @@ from waybell.console.views.base import ConsolePageMixin
 @transaction.atomic
 def handle_invitation(request: HttpRequest, token: str) -> HttpResponse:
     """Only a POST accepts, because mail scanners open links."""
-    invitation = find_invitation(token)
+    invitation = lock_invitation(token)
     context = {**admin.site.each_context(request), "title": "Invitation", "invitation": invitation}
     if invitation is None:
         return TemplateResponse(request, "console/public/invitation_invalid.html", context, status=404)

@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 from django.db import OperationalError
 from rest_framework.response import Response
 from rest_framework.test import APIRequestFactory, force_authenticate
@@ -12,6 +14,15 @@ def test_unknown_path_is_an_api_error(api_client):
     response = api_client.get("/unknown")
 
     assert (response.status_code, response.json()["code"]) == (404, "not_found")
+
+
+def test_unexpected_failure_is_an_api_error(api_client):
+    api_client.raise_request_exception = False
+
+    with patch("waybell.core.views.check_health", side_effect=RuntimeError):
+        response = api_client.get("/health")
+
+    assert (response.status_code, response.json()["code"]) == (500, "server_error")
 
 
 def test_malformed_json_is_a_validation_error(api_client):

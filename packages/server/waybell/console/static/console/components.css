@@ -290,3 +290,27 @@ form > .notice {
   height: 38px;
   width: 64px;
 }
+
+.row-order {
+  color: var(--text-secondary);
+  display: flex;
+  margin-left: -6px;
+}
+.row-order > * {
+  border-radius: 8px;
+  cursor: pointer;
+  height: 38px;
+  line-height: 38px;
+  text-align: center;
+  user-select: none;
+  width: 32px;
+}
+.row-order > :hover {
+  background: var(--surface-muted);
+}
+.row-order .drag-handle {
+  cursor: move;
+}
+.row-order [data-is-disabled] {
+  visibility: hidden;
+}

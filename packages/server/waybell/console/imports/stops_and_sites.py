@@ -26,10 +26,10 @@ SITE_NAME = Column("Site", "The site's name.", ("Name", "Site name", "Depot"), i
 SITE_ADDRESS = Column("Address", "The street address.")
 
 
-class PlaceResource(RecordResource):
+class LocatedRecordResource(RecordResource):
     def __init__(self, organization: Organization) -> None:
         super().__init__(organization)
-        self.by_name = RecordIndex[Any](self.records, lambda place: place.name)
+        self.by_name = RecordIndex[Any](self.records, lambda record: record.name)
         self.located_rows: list[tuple[int, Any]] = []
 
     def before_save_instance(self, instance: Any, row: dict[str, str], **kwargs: Any) -> None:
@@ -43,15 +43,15 @@ class PlaceResource(RecordResource):
     def after_import(self, dataset: Any, result: Any, **kwargs: Any) -> None:
         if not self.located_rows:
             return
-        places = self.get_queryset().filter(organization=self.organization).exclude(lat=None)
-        checker = LocationChecker(list(places.values_list("lat", "lng")), self.organization.time_zone)
-        for row_number, place in self.located_rows:
-            self.report.locations.append((place.name, place.lat, place.lng))
-            if message := checker.describe_problem((place.lat, place.lng)):
+        records = self.get_queryset().filter(organization=self.organization).exclude(lat=None)
+        checker = LocationChecker(list(records.values_list("lat", "lng")), self.organization.time_zone)
+        for row_number, record in self.located_rows:
+            self.report.locations.append((record.name, record.lat, record.lng))
+            if message := checker.describe_problem((record.lat, record.lng)):
                 self.report.warnings.append(Problem(row_number, LATITUDE.name, message))
 
 
-class StopResource(PlaceResource):
+class StopResource(LocatedRecordResource):
     """A row updates the stop with its stop ID or, if there is none, the stop with its name."""
 
     name = ColumnField("name", STOP_NAME)
@@ -87,7 +87,7 @@ class StopResource(PlaceResource):
         return matches[0] if matches else None
 
 
-class SiteResource(PlaceResource):
+class SiteResource(LocatedRecordResource):
     """A row updates the site with its name."""
 
     name = ColumnField("name", SITE_NAME)
