@@ -1,11 +1,11 @@
 """Runs the database work of concurrent requests as one batch."""
 
 import asyncio
-import contextvars
 import logging
 from collections.abc import Callable, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import partial
 from typing import Generic, TypeVar
 
 from asgiref.sync import sync_to_async
@@ -23,6 +23,19 @@ class QueueFullError(Exception):
 
 class BatchFailedError(Exception):
     """The batch raised an exception, which has been logged."""
+
+
+async def run_in_database_thread(function: Callable[[], Result]) -> Result:
+    """Ingest requests have no thread of their own, and send no request_finished signal to release a connection."""
+
+    def run_and_release_connection() -> Result:
+        try:
+            return function()
+        finally:
+            if not connection.in_atomic_block:
+                close_old_connections()
+
+    return await sync_to_async(run_and_release_connection)()
 
 
 @dataclass(slots=True)
@@ -65,8 +78,7 @@ class Batcher(Generic[Item, Result]):
         if self._pending_count >= self._full_batch_count:
             self._is_batch_full.set()
         if self._worker is None or self._worker.done():
-            # The empty context detaches the worker from this request's thread, which it outlives.
-            self._worker = asyncio.create_task(self._run_batches(), context=contextvars.Context())
+            self._worker = asyncio.create_task(self._run_batches())
         # The shield keeps a client's disconnect from cancelling the future.
         return await asyncio.shield(results)
 
@@ -89,7 +101,7 @@ class Batcher(Generic[Item, Result]):
     async def _run_batch(self, submissions: list[_Submission[Item, Result]]) -> None:
         items = [item for submission in submissions for item in submission.items]
         try:
-            results = await sync_to_async(self._process_and_release_connection)(items)
+            results = await run_in_database_thread(partial(self._process_batch, items))
         except Exception:
             logger.exception("A batch of %d items failed.", len(items))
             for submission in submissions:
@@ -100,11 +112,3 @@ class Batcher(Generic[Item, Result]):
             end_index = start_index + len(submission.items)
             submission.results.set_result(results[start_index:end_index])
             start_index = end_index
-
-    def _process_and_release_connection(self, items: list[Item]) -> Sequence[Result]:
-        try:
-            return self._process_batch(items)
-        finally:
-            # No request_finished signal is sent in this thread.
-            if not connection.in_atomic_block:
-                close_old_connections()

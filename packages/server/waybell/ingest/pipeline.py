@@ -31,6 +31,8 @@ class VehicleInput:
 
     state: VehicleState
     readings: list[Reading] = field(default_factory=list)
+    # The time of each SOS alarm, and the position that came with it.
+    alarms: list[tuple[float, Reading | RejectionCode | None]] = field(default_factory=list)
     jumps: set[Reading] = field(default_factory=set)
 
 
@@ -43,7 +45,6 @@ def process_positions(reports: Sequence[PositionReport], now: datetime) -> list[
     inputs_by_device = {device: VehicleInput(state) for device, state in lock_states(reports).items()}
     report_inputs = [inputs_by_device.get((report.organization_id, report.device_id)) for report in reports]
     codes: list[RejectionCode | None] = []
-    sos_signals = []
     for report, vehicle_input in zip(reports, report_inputs, strict=True):
         if vehicle_input is None:
             codes.append(RejectionCode.UNKNOWN_DEVICE)
@@ -53,13 +54,13 @@ def process_positions(reports: Sequence[PositionReport], now: datetime) -> list[
             vehicle_input.state.last_contact_at = now
             codes.append(_collect_reading(vehicle_input, report.reading, now))
             if report.sos_timestamp is not None:
-                sos_signals.append(_build_sos_signal(vehicle_input.state, report.sos_timestamp, report.reading, now))
+                vehicle_input.alarms.append((report.sos_timestamp, report.reading))
 
     vehicle_inputs = list(inputs_by_device.values())
     movements = _filter_inputs(vehicle_inputs)
     insert_positions(movements)
     changed_states, trip_records = _run_trip_and_alert_logic(movements, now)
-    run_isolated(lambda signals: raise_sos_alerts(signals, now), sos_signals)
+    run_isolated(lambda signals: raise_sos_alerts(signals, now), _build_sos_signals(vehicle_inputs, now))
     for state in changed_states:
         state.version += 1
     save_states([vehicle_input.state for vehicle_input in vehicle_inputs])
@@ -83,13 +84,17 @@ def _collect_reading(
     return code
 
 
-def _build_sos_signal(
-    state: VehicleState, timestamp: float, reading: Reading | RejectionCode | None, now: datetime
-) -> SosSignal:
-    if check_timestamp(timestamp, now) is not None:
-        timestamp = now.timestamp()
-    lat, lng = (reading.lat, reading.lng) if isinstance(reading, Reading) else (None, None)
-    return SosSignal(state=state, timestamp=timestamp, lat=lat, lng=lng)
+def _build_sos_signals(vehicle_inputs: Sequence[VehicleInput], now: datetime) -> list[SosSignal]:
+    """An alarm with an unusable time is dated now. Without usable coordinates it gets the vehicle's last ones."""
+    signals = []
+    for vehicle_input in vehicle_inputs:
+        for alarm_timestamp, reading in vehicle_input.alarms:
+            timestamp = now.timestamp() if check_timestamp(alarm_timestamp, now) else alarm_timestamp
+            if isinstance(reading, Reading) and reading not in vehicle_input.jumps:
+                signals.append(SosSignal(vehicle_input.state, timestamp, reading.lat, reading.lng))
+            else:
+                signals.append(SosSignal(vehicle_input.state, timestamp, lat=None, lng=None))
+    return signals
 
 
 def _filter_inputs(vehicle_inputs: Sequence[VehicleInput]) -> list[VehicleMovement]:

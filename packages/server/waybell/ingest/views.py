@@ -5,12 +5,12 @@ from collections.abc import Mapping, Sequence
 from urllib.parse import parse_qsl
 
 import orjson
-from asgiref.sync import sync_to_async
 from django.http import HttpRequest, HttpResponse
 from django.utils import timezone
 from rest_framework.exceptions import NotFound, ParseError, ValidationError
 
 from waybell.ingest.attendance import process_attendance_events
+from waybell.ingest.batching import run_in_database_thread
 from waybell.ingest.endpoint import (
     authenticate_bearer,
     authenticate_key,
@@ -64,7 +64,7 @@ async def receive_positions(request: HttpRequest) -> HttpResponse:
 async def receive_attendance(request: HttpRequest) -> HttpResponse:
     key = await authenticate_bearer(request)
     events = _read_records(request, "events")
-    return _build_result(await sync_to_async(process_attendance_events)(events, key, timezone.now()))
+    return _build_result(await run_in_database_thread(lambda: process_attendance_events(events, key, timezone.now())))
 
 
 async def _commit_single_report(report: PositionReport | None, device_field: str) -> HttpResponse:

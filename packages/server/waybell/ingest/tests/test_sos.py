@@ -31,6 +31,14 @@ def test_osmand_alarm_raises_alert(tracker, parameters):
     assert count_sos_alerts() == 1
 
 
+def test_alarm_with_jump_is_located_at_last_position(tracker):
+    tracker.send_positions(build_position(seconds_ago=10))
+
+    tracker.send_query(alarm="sos", lat=10)
+
+    assert Alert.objects.get(type=AlertType.SOS).lat == LAT
+
+
 def test_traccar_client_alarm_raises_alert(tracker):
     location = {"coords": {"latitude": LAT, "longitude": LNG}, "extras": {"alarm": "sos"}}
 
