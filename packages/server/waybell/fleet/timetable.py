@@ -4,6 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Callable, Collection, Iterable, Mapping, Sequence
 from datetime import date, time
 from functools import cache
+from threading import Lock
 from typing import Any
 from uuid import UUID
 
@@ -24,6 +25,7 @@ from waybell.fleet.plans import ExceptionPlan, RoutePlan, RunPlan, StopPlan
 from waybell.fleet.stop_times import MAX_STOP_TIME_SECONDS
 
 _timetables: dict[UUID, Timetable] = {}
+_load_locks: dict[UUID, Lock] = {}
 
 
 def get_timetable(organization_id: UUID) -> Timetable:
@@ -41,7 +43,7 @@ def get_timetables(organization_ids: Collection[UUID]) -> dict[UUID, Timetable]:
         version = versions.get(organization_id) or invalidate_timetable(organization_id)
         timetable = _timetables.get(organization_id)
         if timetable is None or timetable.version != version:
-            timetable = _timetables[organization_id] = _load_timetable(organization_id, version)
+            timetable = _refresh_timetable(organization_id, version)
         timetables[organization_id] = timetable
     return timetables
 
@@ -53,6 +55,15 @@ def invalidate_timetable(organization_id: UUID) -> UUID:
         [row], update_conflicts=True, unique_fields=["organization"], update_fields=["version"]
     )
     return row.version
+
+
+def _refresh_timetable(organization_id: UUID, version: UUID) -> Timetable:
+    """After an edit every open app refetches at once, so one thread loads and the others wait for its result."""
+    with _load_locks.setdefault(organization_id, Lock()):
+        timetable = _timetables.get(organization_id)
+        if timetable is None or timetable.version != version:
+            timetable = _timetables[organization_id] = _load_timetable(organization_id, version)
+        return timetable
 
 
 def _load_timetable(organization_id: UUID, version: UUID) -> Timetable:

@@ -1,4 +1,6 @@
-from django.db import transaction
+from concurrent.futures import ThreadPoolExecutor
+
+from django.db import connection, transaction
 
 from waybell.fleet.models import TimetableVersion
 from waybell.fleet.tests.factories import RouteFactory, ScheduledRunFactory, VehicleFactory
@@ -56,3 +58,16 @@ def test_organization_without_a_version_row_gets_a_timetable(organization):
     TimetableVersion.objects.all().delete()
 
     assert list(get_timetable(organization.id).routes) == [route.id]
+
+
+def test_simultaneous_readers_share_one_load(transactional_db, organization):
+    def read_timetable(_):
+        try:
+            return get_timetable(organization.id)
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor() as executor:
+        timetables = set(executor.map(read_timetable, range(4)))
+
+    assert len(timetables) == 1
