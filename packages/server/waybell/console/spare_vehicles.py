@@ -1,4 +1,4 @@
-"""Hands one vehicle's work for the rest of the day to another."""
+"""Transfers one vehicle's work for the rest of the day to another."""
 
 from dataclasses import dataclass
 from datetime import datetime, time
@@ -68,11 +68,12 @@ def _find_remaining_occurrences(vehicle: Vehicle, now: datetime) -> list[RunOccu
     trips = Trip.objects.filter(
         run__in={run_id for run_id, _ in occurrences}, service_date__in={date for _, date in occurrences}
     )
-    states = {(run_id, date): state for run_id, date, state in trips.values_list("run", "service_date", "state")}
+    # An occurrence can have several trips, such as a cancelled one and the one that followed it.
+    states = set(trips.values_list("run", "service_date", "state"))
     return [
         item
         for key, item in occurrences.items()
-        if states.get(key) == TripState.ACTIVE or (item.end_at > now and states.get(key) != TripState.COMPLETED)
+        if (*key, TripState.ACTIVE) in states or (item.end_at > now and (*key, TripState.COMPLETED) not in states)
     ]
 
 

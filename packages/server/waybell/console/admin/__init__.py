@@ -1,5 +1,27 @@
 """Importing these modules registers their pages with the admin site."""
 
-from waybell.console.admin import members, organization, routes, schedules, trackers, vehicles
+from waybell.console.admin import (
+    invitations,
+    keys,
+    members,
+    organization,
+    routes,
+    schedules,
+    sites,
+    stops,
+    trackers,
+    vehicles,
+)
 
-__all__ = ["members", "organization", "routes", "schedules", "trackers", "vehicles"]
+__all__ = [
+    "invitations",
+    "keys",
+    "members",
+    "organization",
+    "routes",
+    "schedules",
+    "sites",
+    "stops",
+    "trackers",
+    "vehicles",
+]

@@ -1,4 +1,4 @@
-"""Stops, and routes with their ordered stops and line."""
+"""Routes, with their ordered stops and line."""
 
 from math import inf
 from typing import Any
@@ -13,11 +13,10 @@ from django.utils.html import format_html
 from waybell.console.admin.base import ScopedInline, ScopedModelAdmin, build_import_link
 from waybell.console.admin.columns import build_natural_order
 from waybell.console.drawing import build_drawing
-from waybell.console.forms.coordinates import CoordinatesForm
 from waybell.console.forms.routes import RouteForm
 from waybell.console.imports.cells import format_days
 from waybell.console.scoping import get_records
-from waybell.fleet.models import ROUTE_COLORS, Route, RouteStop, ScheduledRun, Stop
+from waybell.fleet.models import ROUTE_COLORS, Route, RouteStop, ScheduledRun
 from waybell.fleet.services import set_route_stops
 from waybell.fleet.stop_times import format_stop_time
 
@@ -31,34 +30,6 @@ def count_route_rows(rows: QuerySet[Any]) -> QuerySet[Any]:
         .order_by()
         .values(count=Func("pk", function="COUNT", output_field=IntegerField()))
     )
-
-
-class StopForm(CoordinatesForm):
-    class Meta:
-        labels = {"external_id": "Stop ID"}
-        help_texts = {"external_id": "Optional. It tells stops with the same name apart in spreadsheets."}
-
-
-@admin.register(Stop)
-class StopAdmin(ScopedModelAdmin):
-    icon = "location_on"
-    empty_text = "Each stop needs a name, a latitude and a longitude. Import them, or add them one by one."
-    deletion_note = (
-        "Routes and runs no longer call there, and a route that loses all its stops loses its runs. "
-        "Past trips, attendance and alerts are kept."
-    )
-    list_links = [build_import_link("stops")]
-    form = StopForm
-    fields = ["name", "kind", "lat", "lng", "external_id"]
-    list_display = ["name", "kind", "lat", "lng", "get_stop_id"]
-    list_filter = ["kind"]
-    search_fields = ["name", "external_id"]
-    search_help_text = "Name or stop ID"
-    ordering = ["name"]
-
-    @admin.display(description="Stop ID", ordering="external_id")
-    def get_stop_id(self, stop: Stop) -> str | None:
-        return stop.external_id or None
 
 
 class RouteStopForm(forms.ModelForm[RouteStop]):

@@ -14,7 +14,7 @@ from waybell.console.forms.runs import RunForm
 from waybell.console.imports.cells import format_days, format_time
 from waybell.console.overview import describe_service_change
 from waybell.console.scoping import get_records
-from waybell.console.views.operations import ChooseRouteView
+from waybell.console.views.route_choice import ChooseRouteView
 from waybell.fleet.models import Holiday, Route, ScheduledRun, ServiceException, ServiceExceptionKind
 
 

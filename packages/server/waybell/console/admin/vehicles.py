@@ -1,17 +1,15 @@
-"""Vehicles with their documents, and sites."""
+"""Vehicles, with their documents."""
 
 from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.db.models import Count, QuerySet
 from django.http import HttpRequest
 
 from waybell.console.admin.base import ScopedInline, ScopedModelAdmin, build_import_link
 from waybell.console.admin.columns import build_natural_order
-from waybell.console.forms.coordinates import CoordinatesForm
 from waybell.core.phone_numbers import normalize_phone_number
-from waybell.fleet.models import Document, Site, Vehicle
+from waybell.fleet.models import Document, Vehicle
 
 
 class VehicleForm(forms.ModelForm[Vehicle]):
@@ -62,24 +60,3 @@ class VehicleAdmin(ScopedModelAdmin):
         for document_form in formset:
             document_form.instance.organization_id = form.instance.organization_id
         formset.save()
-
-
-@admin.register(Site)
-class SiteAdmin(ScopedModelAdmin):
-    icon = "warehouse"
-    empty_text = "Sites are the depots and yards where vehicles are based."
-    deletion_note = "Vehicles based there are kept, without a site."
-    list_links = [build_import_link("sites")]
-    form = CoordinatesForm
-    fields = ["name", "address", "lat", "lng"]
-    list_display = ["name", "address", "get_vehicle_count"]
-    search_fields = ["name", "address"]
-    search_help_text = "Name or address"
-    ordering = ["name"]
-
-    def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
-        return super().get_queryset(request).annotate(vehicle_count=Count("vehicles"))
-
-    @admin.display(description="Vehicles", ordering="vehicle_count")
-    def get_vehicle_count(self, site: Any) -> int:
-        return int(site.vehicle_count)

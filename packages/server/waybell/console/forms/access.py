@@ -17,7 +17,7 @@ from waybell.accounts.models import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, Role, Use
 from waybell.console.forms.widgets import build_new_password_field
 
 PASSWORD_HELP_TEXT = "At least 10 characters. The same password opens the app and the console."
-# Limits how fast a stranger can fill a user's inbox.
+# The minimum time between two reset e-mails to one user, which anybody can request.
 RESET_EMAIL_INTERVAL = timedelta(minutes=5)
 
 

@@ -110,6 +110,14 @@ def test_no_page_shows_data_of_another_organization(console, own_records, foreig
         assert not has_foreign_data(response, foreign_records), url
 
 
+def test_no_page_renders_markup_in_a_name(console, organization):
+    markup = "<xmp>"
+    Organization.objects.filter(pk=organization.pk).update(name=markup)
+
+    for url in list_urls(create_records(organization, markup)):
+        assert markup.encode() not in console.get(url, follow=True).content, url
+
+
 def test_no_page_opens_a_record_of_another_organization(console, foreign_records):
     for url in list_record_urls(foreign_records):
         text = get_text(console.get(url, follow=True))

@@ -84,15 +84,29 @@ def test_invitee_can_sign_in_to_the_app_after_accepting(console, client, mailout
     assert anonymous_api_client.post("/auth/login", credentials).status_code == 200
 
 
-def test_existing_user_joins_and_keeps_the_password(console, client, organization, mailoutbox):
+@pytest.fixture
+def invited_user(console):
     user = MembershipFactory().user
     invite(console, user.email, Role.ADMIN)
+    return user
 
-    response = client.post(find_link(mailoutbox[0]), NEW_ACCOUNT, follow=True)
 
-    user.refresh_from_db()
-    assert user.memberships.get(organization=organization).role == Role.ADMIN
-    assert user.check_password(PASSWORD)
+def test_existing_user_joins_with_the_invited_role(invited_user, client, organization, mailoutbox):
+    client.post(find_link(mailoutbox[0]))
+
+    assert invited_user.memberships.get(organization=organization).role == Role.ADMIN
+
+
+def test_invitation_does_not_change_an_existing_password(invited_user, client, mailoutbox):
+    client.post(find_link(mailoutbox[0]), NEW_ACCOUNT)
+
+    invited_user.refresh_from_db()
+    assert invited_user.check_password(PASSWORD)
+
+
+def test_invitation_does_not_sign_an_existing_user_in(invited_user, client, mailoutbox):
+    response = client.post(find_link(mailoutbox[0]), follow=True)
+
     assert "Sign in to the console" in get_text(response)
 
 
@@ -142,11 +156,17 @@ def test_sending_again_renews_an_expired_invitation(console, client, organizatio
     assert client.get(find_link(mailoutbox[0])).status_code == 200
 
 
-def test_mail_failure_is_shown_and_keeps_the_invitation(console):
+def test_mail_failure_is_shown(console):
     with patch("waybell.console.invitations.send_mail", side_effect=SMTPException):
         response = invite(console)
 
     assert "was not sent" in get_text(response)
+
+
+def test_mail_failure_keeps_the_invitation(console):
+    with patch("waybell.console.invitations.send_mail", side_effect=SMTPException):
+        invite(console)
+
     assert Invitation.objects.exists()
 
 

@@ -26,12 +26,19 @@ def test_templates_import_as_they_are(extension, console):
     assert [model.objects.count() for model in (Site, Vehicle, Stop, ScheduledRun)] == [1, 2, 3, 1]
 
 
-def test_preview_shows_the_change_and_saves_nothing(console, organization):
+def test_preview_shows_the_change(console, organization):
     VehicleFactory(organization=organization, label="Bus 1", plate="OLD")
 
     response = preview_import(console, "vehicles", "Vehicle,Plate,Site\nBus 1,NEW,Yard")
 
     assert "Updated Bus 1 Plate: NEW (was OLD)" in get_text(response)
+
+
+def test_preview_saves_nothing(console, organization):
+    VehicleFactory(organization=organization, label="Bus 1", plate="OLD")
+
+    preview_import(console, "vehicles", "Vehicle,Plate,Site\nBus 1,NEW,Yard")
+
     assert (Vehicle.objects.get().plate, Site.objects.count()) == ("OLD", 0)
 
 

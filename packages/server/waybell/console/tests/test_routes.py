@@ -4,23 +4,13 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
 from waybell.console.drawing import build_drawing
-from waybell.console.line_files import LineError, read_line_file
 from waybell.console.tests.pages import get_record_url, get_text, get_url, submit_form
-from waybell.fleet.models import Route, ScheduledRun
+from waybell.fleet.models import Route
 from waybell.fleet.tests.factories import RouteFactory, ScheduledRunFactory, StopFactory
 from waybell.trips.tests.factories import TripFactory
 
 LINE = [(40.70, -111.89), (40.71, -111.88), (40.72, -111.89)]
 GEOJSON_LINE = {"type": "LineString", "coordinates": [[lng, lat, 1300] for lat, lng in LINE]}
-
-
-def build_gpx(template, tag):
-    points = "".join(f'<{tag} lat="{lat}" lon="{lng}"/>' for lat, lng in LINE)
-    return f'<?xml version="1.0"?><gpx xmlns="http://www.topografix.com/GPX/1/1">{template.format(points)}</gpx>'
-
-
-def read_geojson(document):
-    return read_line_file(file_name="line.geojson", content=json.dumps(document).encode())
 
 
 def upload_line(console, route, document):
@@ -32,58 +22,9 @@ def get_stop_ids(route):
     return list(route.route_stops.values_list("stop_id", flat=True))
 
 
-def add_run(console, route, *times):
-    changes = {"name": "Morning", **{f"stop_times_{index}": time for index, time in enumerate(times)}}
-    return submit_form(console, f"{get_url('fleet_scheduledrun_add')}?route={route.pk}", changes)
-
-
 @pytest.fixture
 def route(organization):
     return RouteFactory(organization=organization)
-
-
-@pytest.mark.parametrize(("template", "tag"), [("<trk><trkseg>{}</trkseg></trk>", "trkpt"), ("<rte>{}</rte>", "rtept")])
-def test_gpx_line_is_read(template, tag):
-    assert read_line_file(file_name="LINE.GPX", content=build_gpx(template, tag).encode()) == LINE
-
-
-def test_gpx_with_only_waypoints_is_refused():
-    with pytest.raises(LineError, match="No line was found"):
-        read_line_file(file_name="line.gpx", content=build_gpx("{}", "wpt").encode())
-
-
-def test_geojson_line_is_found_among_other_features():
-    geometries = [{"type": "Point", "coordinates": [0, 0]}, None, GEOJSON_LINE]
-    features = [{"type": "Feature", "geometry": geometry} for geometry in geometries]
-
-    assert read_geojson({"type": "FeatureCollection", "features": features}) == LINE
-
-
-def test_points_on_a_straight_road_are_dropped():
-    coordinates = [[-111.89, 40.7 + index / 1000] for index in range(11)]
-
-    assert read_geojson({"type": "LineString", "coordinates": coordinates}) == [(40.7, -111.89), (40.71, -111.89)]
-
-
-def test_line_that_returns_on_the_same_road_keeps_its_turning_points():
-    line = [(40.70, -111.89), (40.72, -111.89), (40.71, -111.89), (40.73, -111.89)]
-
-    assert read_geojson({"type": "LineString", "coordinates": [[lng, lat] for lat, lng in line]}) == line
-
-
-@pytest.mark.parametrize(
-    ("document", "expected_message"),
-    [
-        ({"type": "MultiLineString", "coordinates": [[[0, 0], [1, 1]], [[5, 5], [6, 6]]]}, "do not join up"),
-        ({"type": "LineString", "coordinates": [[424000, 4512000], [424100, 4512100]]}, "not in degrees"),
-        ({"type": "LineString", "coordinates": "none"}, "not a GeoJSON line"),
-        ({**GEOJSON_LINE, "type": "linestring"}, "“linestring” is not a GeoJSON type"),
-        ([1, 2], "not a GeoJSON line"),
-    ],
-)
-def test_unusable_geojson_is_refused(document, expected_message):
-    with pytest.raises(LineError, match=expected_message):
-        read_geojson(document)
 
 
 def test_drawing_has_north_up_and_east_right():
@@ -165,29 +106,3 @@ def test_line_stays_until_another_source_is_chosen(changes, expected, console, o
     submit_form(console, get_record_url(route), changes)
 
     assert Route.objects.get().has_real_line == expected
-
-
-def test_run_is_added_with_an_estimate_for_an_empty_time(console, route):
-    add_run(console, route, "7:00 AM", "", "7:10")
-
-    run = ScheduledRun.objects.get()
-    assert (run.route, run.stop_times, run.days) == (route, [25200, 25500, 25800], [1, 2, 3, 4, 5])
-
-
-def test_run_crosses_midnight(console, route):
-    add_run(console, route, "23:50", "00:00", "00:10")
-
-    assert ScheduledRun.objects.get().stop_times == [85800, 86400, 87000]
-
-
-def test_run_with_a_missing_pm_is_refused(console, route):
-    assert "add PM" in get_text(add_run(console, route, "12:50", "1:05", "1:15"))
-
-
-def test_saving_a_run_keeps_its_seconds_and_listed_dates(console, route):
-    run = ScheduledRunFactory(route=route, stop_times=[90015, 90130, 90245], days=[], added_dates=["2027-05-01"])
-
-    submit_form(console, get_record_url(run), {"name": "Renamed"})
-
-    run.refresh_from_db()
-    assert (run.name, run.stop_times, len(run.added_dates)) == ("Renamed", [90015, 90130, 90245], 1)
