@@ -31,7 +31,7 @@ application = ProtocolTypeRouter(
     }
 )
 
-# With the default threshold of 700, a batch or a long list triggers several collections of all objects, which took
-# a fifth of the CPU time of ingest. Freezing keeps the objects of start-up out of the collections that remain.
-gc.set_threshold(50_000)
+# A batch or a long list holds tens of thousands of objects at once. With a lower threshold it triggers collections,
+# which took a fifth of the CPU time of ingest. Freezing keeps the objects of start-up out of those that remain.
+gc.set_threshold(200_000)
 gc.freeze()

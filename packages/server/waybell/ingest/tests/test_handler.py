@@ -1,5 +1,6 @@
 """The ASGI handler's direct path, which Django's test client does not take."""
 
+import asyncio
 import json
 
 import pytest
@@ -31,6 +32,17 @@ async def test_answers_unknown_key_with_api_error():
     status, body = await send_request("/ingest/osmand/unknown", query=f"id={DEVICE_ID}&lat={LAT}&lon={LNG}")
 
     assert (status, body["code"]) == (401, "invalid_token")
+
+
+async def test_refused_requests_do_not_affect_others_in_their_batch(tracker):
+    responses = await asyncio.gather(
+        send_request("/ingest/osmand/unknown", query=f"id={DEVICE_ID}"),
+        send_request(tracker.osmand_path, query="id="),
+        send_request(tracker.osmand_path, query="id=unknown"),
+        send_request(tracker.osmand_path, query=f"id={DEVICE_ID}"),
+    )
+
+    assert [status for status, _ in responses] == [401, 400, 404, 200]
 
 
 async def test_passes_other_paths_to_django():

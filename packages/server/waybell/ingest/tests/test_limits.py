@@ -2,7 +2,7 @@ import pytest
 
 from waybell.fleet.models import Position
 from waybell.fleet.tests.factories import VehicleFactory
-from waybell.ingest.endpoint import device_rate_limiter, key_rate_limiter
+from waybell.ingest.submissions import device_rate_limiter, key_rate_limiter
 from waybell.ingest.tests.trackers import build_position
 from waybell.ingest.views import MAX_BATCH_RECORD_COUNT
 
