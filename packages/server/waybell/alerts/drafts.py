@@ -99,7 +99,7 @@ def build_feed_outage_draft(*, organization_id: UUID, occurred_at: datetime, veh
         organization_id=organization_id,
         type=AlertType.SIGNAL_LOST,
         episode_key=f"feed:{int(occurred_at.timestamp())}",
-        message=("Positions stopped arriving from most of the fleet. The tracking feed or the server may be down."),
+        message="Positions stopped arriving from most of the fleet. The tracking feed or the server may be down.",
         details=AlertDetails(vehicle_count=vehicle_count),
         occurred_at=occurred_at,
     )
@@ -129,14 +129,14 @@ def build_trip_not_started_draft(
     )
 
 
-def build_student_not_alighted_draft(trip: Trip, *, student_refs: Collection[str]) -> Alert:
-    """trip has ended."""
+def build_student_not_alighted_draft(trip: Trip, *, student_refs: Collection[str], alert_index: int = 0) -> Alert:
+    """trip has ended. alert_index is the number of its earlier alerts of this type."""
     student_count = len(student_refs)
     lat, lng = trip.trace[-1][:2] if trip.trace else (None, None)
     return Alert(
         organization_id=trip.organization_id,
         type=AlertType.STUDENT_NOT_ALIGHTED,
-        episode_key=str(trip.id),
+        episode_key=f"{trip.id}:{alert_index}",
         message=(
             f"{student_count} student{pluralize(student_count)} boarded {trip.vehicle_label} and "
             f"had no exit scan when the trip ended. Have someone check every seat."

@@ -24,7 +24,7 @@ from waybell.trips.progress import TripProgress
 
 __all__ = ["SosSignal", "detect_position_alerts", "raise_sos_alerts"]
 
-# Long enough that a red light or a toll booth does not split one spell of speeding in two.
+# Long enough that a red light or a toll booth does not split one overspeed episode in two.
 OVERSPEED_CLEAR_SECONDS = 180
 OFF_ROUTE_CLEAR_SECONDS = 60
 RUNNING_LATE_CLEAR_SECONDS = 300

@@ -11,8 +11,8 @@ from django.db.models import Q
 
 from waybell.core.changes import publish_changes
 from waybell.fleet.models import Stop, Vehicle, VehicleState
-from waybell.trips.matching.state import MatcherState, decode_state
-from waybell.trips.models import MAX_TRIP_DURATION, Attendance, MatcherRecord, Trip
+from waybell.trips.matching.state import MatcherState
+from waybell.trips.models import MAX_TRIP_DURATION, Attendance, Trip
 from waybell.trips.scan_matching import ALIGHTING_LAG_SECONDS, BOARDING_LEAD_SECONDS, ScanTrip, choose_stop, choose_trip
 from waybell.trips.traces import TimeRange, load_fixes
 
@@ -46,14 +46,13 @@ def record_attendance(*, organization_id: UUID, scans: Sequence[AttendanceScan])
         if scan.vehicle_id in labels and scan not in stored_scans
     ]
     if rows:
-        records = MatcherRecord.objects.filter(vehicle_id__in=vehicle_ids)
-        _attach_scans(rows, {record.vehicle_id: decode_state(record.data) for record in records})
+        _attach_scans(rows, unsaved_states={})
         Attendance.objects.bulk_create(rows)
         publish_changes(organization_id, refetch=["attendance"])
     return len(rows)
 
 
-def reattach_scans(start_times: Mapping[UUID, float], states: Mapping[UUID, MatcherState]) -> set[UUID]:
+def reattach_scans(start_times: Mapping[UUID, float], unsaved_states: Mapping[UUID, MatcherState]) -> set[UUID]:
     """Attach each vehicle's scans since its start time again. Return the ids of the organizations with changes."""
     if not start_times:
         return set()
@@ -66,7 +65,7 @@ def reattach_scans(start_times: Mapping[UUID, float], states: Mapping[UUID, Matc
     if not scans:
         return set()
     previous_values = [_get_attachment(scan) for scan in scans]
-    _attach_scans(scans, states)
+    _attach_scans(scans, unsaved_states)
     changed = [scan for scan, values in zip(scans, previous_values, strict=True) if values != _get_attachment(scan)]
     Attendance.objects.bulk_create(
         changed, update_conflicts=True, unique_fields=["id"], update_fields=["trip", "stop", "stop_index", "stop_name"]
@@ -78,7 +77,7 @@ def _get_attachment(scan: Attendance) -> tuple[object, ...]:
     return scan.trip_id, scan.stop_id, scan.stop_index, scan.stop_name
 
 
-def _attach_scans(scans: Sequence[Attendance], states: Mapping[UUID, MatcherState]) -> None:
+def _attach_scans(scans: Sequence[Attendance], unsaved_states: Mapping[UUID, MatcherState]) -> None:
     """Set the trip and the stop of scans, without saving them."""
     scans_by_vehicle = defaultdict(list)
     for scan in scans:
@@ -89,7 +88,7 @@ def _attach_scans(scans: Sequence[Attendance], states: Mapping[UUID, MatcherStat
         for vehicle_id, items in scans_by_vehicle.items()
     ]
     fixes = load_fixes(time_ranges)
-    trips = _load_scan_trips(time_ranges, states)
+    trips = _load_scan_trips(time_ranges, unsaved_states)
     for vehicle_id, vehicle_scans in scans_by_vehicle.items():
         for scan in vehicle_scans:
             timestamp = scan.at.timestamp()
@@ -108,7 +107,7 @@ def _attach_scans(scans: Sequence[Attendance], states: Mapping[UUID, MatcherStat
 
 
 def _load_scan_trips(
-    time_ranges: Sequence[TimeRange], states: Mapping[UUID, MatcherState]
+    time_ranges: Sequence[TimeRange], unsaved_states: Mapping[UUID, MatcherState]
 ) -> dict[UUID, list[ScanTrip]]:
     vehicle_ids = [item.vehicle_id for item in time_ranges]
     start, end = min(item.start for item in time_ranges), max(item.end or item.start for item in time_ranges)
@@ -119,9 +118,8 @@ def _load_scan_trips(
     )
     trips: dict[UUID, list[ScanTrip]] = defaultdict(list)
     for row in rows.select_related("vehicle__matcher_record").defer("trace").order_by("started_at"):
-        # states is newer than the stored record of its vehicles.
-        state = states.get(row.vehicle_id) if row.vehicle_id else None
-        tracked_trip = state.trip if state and state.trip and state.trip.id == row.id else row.get_tracked_trip()
+        state = unsaved_states.get(row.vehicle_id) if row.vehicle_id else None
+        tracked_trip = (state and state.get_trip(row.id)) or row.get_tracked_trip()
         trip = ScanTrip(
             id=row.id,
             stops=row.get_stops(),

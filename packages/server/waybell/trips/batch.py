@@ -1,5 +1,6 @@
 """Loads the matchers of locked vehicles and saves their changes, with a number of queries that is bounded."""
 
+import logging
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field
@@ -29,6 +30,8 @@ from waybell.trips.scan_matching import BOARDING_LEAD_SECONDS
 from waybell.trips.serializers import TripSummarySerializer, TripUpdateSerializer
 from waybell.trips.traces import load_traces
 
+logger = logging.getLogger(__name__)
+
 
 @dataclass(slots=True)
 class BatchVehicle:
@@ -49,10 +52,13 @@ class BatchVehicle:
         trip = self.matcher.active_trip
         return (trip.id, trip.run_id, trip.plan_checksum, trip.has_departed) if trip else None
 
+    def has_row_changes(self) -> bool:
+        return bool(self.matcher.ended_trips) or self.stored_row_key != self.get_row_key()
+
     def get_first_new_stop_index(self, trip_id: UUID) -> int:
         return self.stored_stop_indexes.get(trip_id, 0)
 
-    def adopt_trip(self, trip: TrackedTrip) -> None:
+    def mark_trip_stored(self, trip: TrackedTrip) -> None:
         """Declare that trip has a row, and that the travel times of its passed stops have been learned."""
         self.stored_stop_indexes[trip.id] = trip.next_stop_index
 
@@ -93,12 +99,15 @@ class TripBatch:
     def _create_vehicle(self, vehicle_state: VehicleState, data: str | None) -> BatchVehicle:
         catalog = get_catalog(self._timetables[vehicle_state.organization_id])
         state = decode_state(data) if data else MatcherState()
+        if state is None:
+            logger.warning("Cannot decode the matcher state of vehicle %s.", vehicle_state.vehicle_id)
+            state = MatcherState(unmatched_since=(vehicle_state.last_update or timezone.now()).timestamp())
         context = VehicleContext(vehicle_state.vehicle_id, catalog, self.claims.find_claims)
         item = BatchVehicle(vehicle_state, Matcher(state, context))
         item.stored_row_key = item.get_row_key()
         item.stored_fix_time = state.last_fix.timestamp if state.last_fix else 0
         if state.trip:
-            item.adopt_trip(state.trip)
+            item.mark_trip_stored(state.trip)
         return item
 
     def _find_candidate_run_keys(self) -> set[RunKey]:
@@ -124,7 +133,7 @@ class TripBatch:
         rows = Trip.objects.only("stops").in_bulk([trip.id for _, trip in outdated])
         for item, trip in outdated:
             replan_trip(trip, rows[trip.id].get_stops() if trip.id in rows else [], item.matcher.plan)
-            item.adopt_trip(trip)
+            item.mark_trip_stored(trip)
 
     def _update_estimates(self) -> None:
         """Learn from the stops that were passed, and estimate the arrival of each active trip at its next stop."""
@@ -154,9 +163,7 @@ class TripBatch:
                 trip.version += 1
 
     def _save_rows(self) -> None:
-        items = [
-            item for item in self.vehicles if item.matcher.ended_trips or item.stored_row_key != item.get_row_key()
-        ]
+        items = [item for item in self.vehicles if item.has_row_changes()]
         if not items:
             return
         vehicle_ids = [item.vehicle_state.vehicle_id for item in items]
@@ -210,8 +217,6 @@ class TripBatch:
                 ]
             elif trip and trip.route_id:
                 updates[state.organization_id].append(build_update_record(state.vehicle_id, trip))
-            if item.matcher.ended_trips:
-                result.ended_trip_ids[state.vehicle_id] = [ended.trip.id for ended in item.matcher.ended_trips]
         for organization_id in summaries.keys() | updates.keys():
             with timezone.override(self._timetables[organization_id].zone):
                 result.records[organization_id] = [

@@ -38,7 +38,7 @@ class RunClaims:
         if active_trip := matcher.active_trip:
             self._ignored_trip_ids.add(active_trip.id)
             if active_trip.run_id and active_trip.service_date:
-                claim = RunClaim(active_trip.id, vehicle_id, active_trip.has_departed, is_completed=False)
+                claim = RunClaim(active_trip.id, vehicle_id, active_trip.has_departed)
                 self._unsaved[active_trip.run_id, active_trip.service_date].append(claim)
 
 
@@ -51,6 +51,8 @@ def _load_claims(run_keys: Collection[RunKey]) -> dict[RunKey, list[RunClaim]]:
     claims: dict[RunKey, list[RunClaim]] = defaultdict(list)
     for run_id, service_date, trip_id, vehicle_id, has_departed, state, departure_time in rows:
         if run_id and service_date:
-            is_completed = state == TripState.COMPLETED and departure_time is not None
-            claims[run_id, service_date].append(RunClaim(trip_id, vehicle_id, has_departed, is_completed))
+            claim = RunClaim(
+                trip_id, vehicle_id, has_departed, state == TripState.COMPLETED, departure_time is not None
+            )
+            claims[run_id, service_date].append(claim)
     return claims

@@ -5,8 +5,7 @@ from statistics import median_high
 from uuid import UUID
 
 from waybell.fleet.movement import Fix
-from waybell.trips.matching.following import is_moving
-from waybell.trips.matching.line import measure_meters
+from waybell.trips.matching.line import is_moving, measure_meters
 from waybell.trips.matching.plans import TripPlan
 from waybell.trips.matching.state import TrackedTrip
 
@@ -94,7 +93,7 @@ def estimate_arrivals(
 
 
 def compute_delay_seconds(trip: TrackedTrip, plan: TripPlan, timestamp: float) -> int | None:
-    """Return how much later than planned the vehicle is at its place on the route. Waiting to depart is not early."""
+    """Return timestamp minus the planned time at the trip's progress. A vehicle that waits to depart is not early."""
     if not plan.planned_times:
         return None
     if not trip.has_departed:

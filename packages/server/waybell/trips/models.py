@@ -107,7 +107,7 @@ class Trip(OrganizationScopedModel):
             return None
         record = getattr(self.vehicle, "matcher_record", None)
         state = decode_state(record.data) if record else None
-        return state if state and state.trip and state.trip.id == self.id else None
+        return state if state and state.get_trip(self.id) else None
 
     def get_tracked_trip(self) -> TrackedTrip | None:
         state = self.get_matcher_state()

@@ -28,7 +28,7 @@ def advance_trips(movements: Sequence[VehicleMovement], now: datetime) -> TripBa
     for item, movement in zip(batch.vehicles, movements, strict=True):
         for fix in movement.live_fixes:
             item.matcher.process_fix(fix)
-        if item.matcher.ended_trips or item.stored_row_key != item.get_row_key():
+        if item.has_row_changes():
             batch.claims.add_trips(item.matcher)
         if movement.late_fixes:
             _request_rematch(item.matcher.state, movement.late_fixes[0].timestamp)
@@ -54,12 +54,9 @@ def _build_progress(matcher: Matcher, trip: TrackedTrip) -> TripProgress:
         trip_id=trip.id,
         route_id=trip.route_id,
         route_name=plan.route.name,
-        run_id=trip.run_id,
-        run_name=plan.occurrence.run.name if plan.occurrence else "",
         has_real_line=plan.line.is_real,
         has_departed=trip.has_departed,
         delay_seconds=trip.delay_seconds,
-        next_stop_name=plan.route.stops[trip.next_stop_index].name if trip.next_stop_id else None,
         offsets_meters=matcher.offsets_meters,
     )
 

@@ -86,8 +86,8 @@ def select_summary_rows(trips: QuerySet[Trip]) -> QuerySet[Trip, Any]:
 def convert_summary_row(row: Any) -> TripRecord:
     """row is from select_summary_rows."""
     data = row.vehicle__matcher_record__data
-    tracked_trip = decode_state(data).trip if data and row.state == TripState.ACTIVE else None
-    return build_summary_record(row, tracked_trip if tracked_trip and tracked_trip.id == row.id else None)
+    state = decode_state(data) if data and row.state == TripState.ACTIVE else None
+    return build_summary_record(row, state.get_trip(row.id) if state else None)
 
 
 def load_detail_record(trip: Trip) -> TripRecord:

@@ -11,9 +11,10 @@ from waybell.trips.batch import BatchVehicle
 from waybell.trips.matching.ending import ABANDON_SECONDS, PARKING_SECONDS, is_overdue
 from waybell.trips.matching.matcher import EndedTrip, Matcher
 from waybell.trips.matching.state import MatcherState
-from waybell.trips.models import MAX_TRIP_DURATION, Trip
+from waybell.trips.models import MAX_TRIP_DURATION, Trip, TripState
+from waybell.trips.rows import save_rows
 from waybell.trips.services import edit_trips
-from waybell.trips.traces import TimeRange, load_fixes
+from waybell.trips.traces import TimeRange, load_fixes, load_traces
 
 # Older late positions only join the traces of existing trips.
 MAX_REMATCH_AGE = timedelta(hours=24)
@@ -46,7 +47,7 @@ def rematch_trips(*, organization_id: UUID, vehicle_id: UUID, now: datetime) -> 
                 matcher.process_fix(fix)
             if is_overdue(matcher.state, matcher.plan, now.timestamp()):
                 matcher.expire_trip()
-            if _replace_trips(item, matcher, rows):
+            if _replace_trips(item, matcher, rows) or _cancel_untracked_trips(item, now):
                 publish_changes(organization_id, refetch=["trips"])
 
 
@@ -71,9 +72,20 @@ def _replace_trips(item: BatchVehicle, matcher: Matcher, rows: Sequence[Trip]) -
             Trip.objects.filter(id__in=[merged_row.id for merged_row in merged_rows]).delete()
             result.trip.id = row.id
             result.trip.version = live_trip.version if live_trip and live_trip.id == row.id else row.version
-            item.adopt_trip(result.trip)
+            item.mark_trip_stored(result.trip)
     item.matcher, item.stored_row_key = matcher, None
     return True
+
+
+def _cancel_untracked_trips(item: BatchVehicle, now: datetime) -> bool:
+    """Cancel the vehicle's active trips whose matcher state could not be decoded. Return whether there were any."""
+    active_rows = Trip.objects.filter(vehicle_id=item.vehicle_state.vehicle_id, state=TripState.ACTIVE)
+    rows = [row for row in active_rows if item.matcher.state.get_trip(row.id) is None]
+    for row in rows:
+        row.state, row.ended_at = TripState.CANCELLED, max(row.started_at, item.vehicle_state.last_update or now)
+    load_traces(rows)
+    save_rows(rows)
+    return bool(rows)
 
 
 def _measure_overlap_seconds(row: Trip, result: EndedTrip) -> float:

@@ -32,15 +32,22 @@ class ScanTrip(NamedTuple):
             return float("inf")
         return max(self.start_time, (self.arrival_times[0] if self.arrival_times else None) or 0)
 
+    @property
+    def arrival_time(self) -> float:
+        """Infinite if the vehicle has not reached the last stop."""
+        has_passed_all = self.stops and len(self.arrival_times) == len(self.stops)
+        return (self.arrival_times[-1] if has_passed_all else None) or float("inf")
+
 
 def choose_trip(trips: Sequence[ScanTrip], timestamp: float, event: str) -> ScanTrip | None:
     """Return the trip that is under way at timestamp, or else the one that the scan ends or begins.
 
     trips are in time order. A boarding never joins an ended trip: the student would appear to be left on board.
     """
-    for trip in reversed(trips):
-        if trip.departure_time <= timestamp <= trip.end_time:
-            return trip
+    current_trip = next((trip for trip in reversed(trips) if trip.departure_time <= timestamp <= trip.end_time), None)
+    # A trip ends with the first fix after its arrival, and by then students can have boarded for the next one.
+    if current_trip and (event == AttendanceEvent.ALIGHTED or timestamp < current_trip.arrival_time):
+        return current_trip
     if event == AttendanceEvent.ALIGHTED:
         for trip in reversed(trips):
             if trip.has_departed and 0 < timestamp - trip.end_time <= ALIGHTING_LAG_SECONDS:
@@ -50,7 +57,7 @@ def choose_trip(trips: Sequence[ScanTrip], timestamp: float, event: str) -> Scan
         last_time = min(trip.departure_time, trip.end_time + BOARDING_LEAD_SECONDS)
         if trip.start_time - BOARDING_LEAD_SECONDS <= timestamp < last_time:
             return trip
-    return None
+    return current_trip
 
 
 def choose_stop(trip: ScanTrip, timestamp: float, fixes: Sequence[Fix]) -> int | None:

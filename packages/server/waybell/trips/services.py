@@ -58,7 +58,7 @@ def transfer_active_trip(*, from_vehicle: Vehicle, to_vehicle: Vehicle, now: dat
             trip.is_awaiting_vehicle, trip.progress_at = True, now.timestamp()
             source.state.trip, target.state.trip = None, trip
             target.state.recent_fixes = []
-            items[to_vehicle.id].adopt_trip(trip)
+            items[to_vehicle.id].mark_trip_stored(trip)
         # Apps index active trips by vehicle, and no record tells them that from_vehicle has none.
         publish_changes(from_vehicle.organization_id, refetch=["trips"])
         return Trip.objects.get(id=trip.id)

@@ -30,13 +30,13 @@ def delete_unused_histories() -> None:
 
 
 def review_trips(now: datetime) -> None:
-    """Match late positions. For vehicles that send no positions, apply timetable changes and end overdue trips."""
+    """Match late positions and rebuild undecodable states. For silent vehicles, replan and end overdue trips."""
     rows = list(MatcherRecord.objects.values_list("vehicle__organization_id", "vehicle_id", "data"))
     timetables = get_timetables({organization_id for organization_id, _, _ in rows})
     for organization_id, vehicle_id, data in rows:
         try:
             state = decode_state(data)
-            if state.unmatched_since is not None:
+            if state is None or state.unmatched_since is not None:
                 rematch_trips(organization_id=organization_id, vehicle_id=vehicle_id, now=now)
             elif state.trip is not None and not state.trip.is_expired:
                 plan = get_catalog(timetables[organization_id]).get_trip_plan(state.trip)

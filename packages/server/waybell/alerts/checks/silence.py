@@ -17,13 +17,12 @@ from waybell.alerts.models import Alert, AlertType
 from waybell.alerts.services import end_alerts, raise_alerts
 from waybell.fleet.models import VehicleState
 from waybell.fleet.models.live import MIN_MOVING_SPEED_KMH
-from waybell.trips.matching.ending import is_nearly_complete
+from waybell.trips.matching.ending import is_on_final_approach
 from waybell.trips.matching.plans import get_catalog
 from waybell.trips.models import Trip
 
 # Fewer silent vehicles or unstarted runs than this are reported one by one.
 MIN_OUTAGE_SIZE = 4
-FINAL_APPROACH_METERS = 1000
 
 
 class Silence(NamedTuple):
@@ -32,12 +31,12 @@ class Silence(NamedTuple):
     on_trip_count: int
     # Silent for half the timeout. Trackers report at different moments, so in an outage the
     # first reaches the timeout before the others.
-    quiet: list[Alert]
-    lost: list[Alert]
+    silent_drafts: list[Alert]
+    timed_out_drafts: list[Alert]
 
     @property
     def is_fleet_wide(self) -> bool:
-        return len(self.quiet) >= MIN_OUTAGE_SIZE and len(self.quiet) * 2 > self.on_trip_count
+        return len(self.silent_drafts) >= MIN_OUTAGE_SIZE and len(self.silent_drafts) * 2 > self.on_trip_count
 
 
 def check_silence(context: CheckContext) -> None:
@@ -54,28 +53,30 @@ def check_silence(context: CheckContext) -> None:
         context.state.feed_down_at = context.now
         if not is_feed_silent and not silence.is_fleet_wide:
             end_alerts(alerts=[outage_alert], ended_at=context.now)
-    elif silence.lost and silence.is_fleet_wide:
-        silent_since = max(draft.occurred_at for draft in silence.quiet)
-        raise_outage_alert(context, silent_since, len(silence.quiet))
+    elif silence.timed_out_drafts and silence.is_fleet_wide:
+        silent_since = max(draft.occurred_at for draft in silence.silent_drafts)
+        raise_outage_alert(context, silent_since, len(silence.silent_drafts))
     elif is_feed_silent and len(unstarted_runs) >= MIN_OUTAGE_SIZE:
         raise_outage_alert(context, unstarted_runs[0].start_at, states.count())
     else:
-        raise_alerts(drafts=silence.lost, now=context.now)
+        raise_alerts(drafts=silence.timed_out_drafts, now=context.now)
         raise_trip_not_started_alerts(context, unstarted_runs)
 
 
 def measure_silence(context: CheckContext, timeout: timedelta) -> Silence:
-    on_trip = VehicleState.objects.filter(organization_id=context.organization_id, current_trip_id__isnull=False)
-    quiet_states = on_trip.filter(last_update__lt=context.now - timeout / 2)
-    quiet = build_signal_lost_drafts(context, list(quiet_states.select_related("vehicle")))
+    trip_states = VehicleState.objects.filter(organization_id=context.organization_id, current_trip_id__isnull=False)
+    silent_states = trip_states.filter(last_update__lt=context.now - timeout / 2)
+    silent_drafts = build_signal_lost_drafts(context, list(silent_states.select_related("vehicle")))
     reported_keys = set(
         context.get_alerts(AlertType.SIGNAL_LOST)
-        .filter(episode_key__in=[draft.episode_key for draft in quiet])
+        .filter(episode_key__in=[draft.episode_key for draft in silent_drafts])
         .values_list("episode_key", flat=True)
     )
-    quiet = [draft for draft in quiet if draft.episode_key not in reported_keys]
-    lost = [draft for draft in quiet if context.now - max(draft.occurred_at, context.monitored_since) > timeout]
-    return Silence(on_trip.count() - len(reported_keys), quiet, lost)
+    silent_drafts = [draft for draft in silent_drafts if draft.episode_key not in reported_keys]
+    timed_out_drafts = [
+        draft for draft in silent_drafts if context.now - max(draft.occurred_at, context.monitored_since) > timeout
+    ]
+    return Silence(trip_states.count() - len(reported_keys), silent_drafts, timed_out_drafts)
 
 
 def is_silence_expected(context: CheckContext, state: VehicleState, trip: Trip) -> bool:
@@ -84,10 +85,7 @@ def is_silence_expected(context: CheckContext, state: VehicleState, trip: Trip) 
         return state.speed_kmh < MIN_MOVING_SPEED_KMH
     tracked_trip = trip.get_tracked_trip()
     plan = get_catalog(context.timetable).get_trip_plan(tracked_trip) if tracked_trip else None
-    if tracked_trip is None or plan is None:
-        return False
-    remaining_meters = plan.line.stop_distances[-1] - tracked_trip.progress_meters
-    return remaining_meters <= FINAL_APPROACH_METERS and is_nearly_complete(tracked_trip, plan.line)
+    return tracked_trip is not None and plan is not None and is_on_final_approach(tracked_trip, plan.line)
 
 
 def build_signal_lost_drafts(context: CheckContext, states: Sequence[VehicleState]) -> list[Alert]:

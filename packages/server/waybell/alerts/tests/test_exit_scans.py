@@ -1,7 +1,9 @@
 import pytest
 
+from waybell.accounts.tests.factories import UserFactory
 from waybell.alerts.checks import run_periodic_checks
 from waybell.alerts.models import Alert
+from waybell.alerts.services import update_alert_status
 from waybell.alerts.tests.helpers import get_alert_types, get_time, run_checks
 from waybell.fleet.tests.factories import RouteFactory
 from waybell.trips.tests.factories import AttendanceFactory, TripFactory
@@ -18,6 +20,14 @@ def trip(vehicle):
 
 def add_scan(trip, student_ref, event, minute):
     AttendanceFactory(trip=trip, student_ref=student_ref, event=event, at=get_time(minute))
+
+
+def resolve_alert():
+    update_alert_status(alert_id=Alert.objects.get().id, status="resolved", user=UserFactory())
+
+
+def get_listed_student_refs():
+    return [alert.details["student_refs"] for alert in Alert.objects.order_by("created_at")]
 
 
 def test_alert_lists_only_students_without_later_scan(trip):
@@ -112,6 +122,57 @@ def test_late_boarding_scan_joins_alert(trip):
     run_checks(get_time(8))
 
     assert Alert.objects.get().details["student_refs"] == ["S-1", "S-2"]
+
+
+def test_late_boarding_scan_raises_new_alert_if_first_is_resolved(trip):
+    run_checks(get_time(5))
+    resolve_alert()
+    add_scan(trip, "S-2", "boarded", -15)
+
+    run_checks(get_time(8))
+    run_checks(get_time(9))
+
+    assert get_listed_student_refs() == [["S-1"], ["S-1", "S-2"]]
+
+
+def test_late_boarding_scan_raises_new_alert_if_first_has_ended(trip):
+    run_checks(get_time(5))
+    add_scan(trip, "S-1", "alighted", -1)
+    run_checks(get_time(6))
+    add_scan(trip, "S-2", "boarded", -15)
+
+    run_checks(get_time(8))
+
+    assert get_listed_student_refs() == [["S-1"], ["S-2"]]
+
+
+def test_boarding_that_moves_to_another_trip_is_no_later_scan(trip):
+    run_checks(get_time(5))
+    trip.attendance.update(trip=TripFactory(vehicle=trip.vehicle, started_at=get_time(-30)))
+
+    run_checks(get_time(8))
+
+    assert Alert.objects.get().details["later_scanned_student_refs"] == []
+
+
+def test_resolved_alert_is_not_raised_again(trip):
+    run_checks(get_time(5))
+    resolve_alert()
+
+    run_checks(get_time(8))
+
+    assert get_listed_student_refs() == [["S-1"]]
+
+
+def test_trip_that_resumed_after_resolved_alert_is_checked_again(trip):
+    run_checks(get_time(5))
+    resolve_alert()
+    trip.ended_at = get_time(20)
+    trip.save()
+
+    run_checks(get_time(25))
+
+    assert get_listed_student_refs() == [["S-1"], ["S-1"]]
 
 
 def test_trip_that_ended_before_long_server_outage_is_checked_after_it(trip):

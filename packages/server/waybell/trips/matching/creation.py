@@ -12,6 +12,8 @@ from waybell.trips.matching.state import TrackedTrip
 DEPARTURE_METERS_PER_SECOND = 6
 # A trip's trace begins with the last fix before its departure, unless that fix is older than this.
 MAX_DEPARTURE_FIX_AGE_SECONDS = 120
+# A vehicle that joins the route later than this after waiting at the first stop has an unknown departure time.
+MAX_EXIT_DETOUR_SECONDS = 300
 
 
 def create_trip(start: Start) -> TrackedTrip:
@@ -46,6 +48,15 @@ def create_trip(start: Start) -> TrackedTrip:
     if line.is_real and trip.matched_fix != previous_fix:
         advance_to_distance(trip, line, previous_fix, path.end_meters, is_detour=True)
     return trip
+
+
+def replace_waiting_trip(waiting_trip: TrackedTrip, trip: TrackedTrip) -> None:
+    """Give trip the identity of waiting_trip, and its departure if the vehicle left the first stop off the route."""
+    trip.id, trip.version = waiting_trip.id, waiting_trip.version
+    has_joined = trip.has_departed and trip.route_id == waiting_trip.route_id and trip.arrival_times[0] is None
+    if has_joined and trip.started_at - waiting_trip.matched_fix.timestamp <= MAX_EXIT_DETOUR_SECONDS:
+        trip.started_at = min(trip.started_at, waiting_trip.matched_fix.timestamp)
+        trip.arrival_times[0] = int(trip.started_at)
 
 
 def assign_plan(trip: TrackedTrip, plan: TripPlan) -> None:

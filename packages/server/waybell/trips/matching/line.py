@@ -11,6 +11,7 @@ import numpy as np
 import shapely
 
 from waybell.core.geo import EARTH_RADIUS_METERS, compute_distance_meters
+from waybell.fleet.models.live import MIN_MOVING_SPEED_KMH
 from waybell.fleet.movement import Fix
 from waybell.fleet.plans import StopPlan
 
@@ -41,6 +42,10 @@ class Approach(NamedTuple):
 
 def measure_meters(first: Location, second: Location) -> float:
     return compute_distance_meters(first.lat, first.lng, second.lat, second.lng)
+
+
+def is_moving(fix: Fix) -> bool:
+    return fix.speed_kmh >= MIN_MOVING_SPEED_KMH
 
 
 class RouteLine:

@@ -4,20 +4,22 @@ from dataclasses import dataclass, field, replace
 from typing import NamedTuple
 
 from waybell.fleet.movement import Fix
-from waybell.trips.matching.creation import create_trip
+from waybell.trips.matching.creation import create_trip, replace_waiting_trip
 from waybell.trips.matching.ending import (
-    PARKING_RADIUS_METERS,
     PARKING_SECONDS,
     compute_deadline,
+    finish_final_approach,
     has_reached_end,
-    is_false_start,
+    is_deadhead,
     is_nearly_complete,
+    is_stalled,
 )
-from waybell.trips.matching.following import follow_route, is_moving
-from waybell.trips.matching.line import measure_meters
+from waybell.trips.matching.following import follow_route
+from waybell.trips.matching.line import is_moving, measure_meters
 from waybell.trips.matching.paths import WAITING_RADIUS_METERS
 from waybell.trips.matching.plans import RunKey, TripPlan
 from waybell.trips.matching.replanning import continue_on_path, is_continuation
+from waybell.trips.matching.routeless import advance_routeless_trip, create_routeless_trip
 from waybell.trips.matching.starting import (
     RunClaim,
     Start,
@@ -26,6 +28,7 @@ from waybell.trips.matching.starting import (
     find_start,
 )
 from waybell.trips.matching.state import MatcherState, TrackedTrip
+from waybell.trips.matching.stop_times import get_latest_arrival_time
 
 RECENT_FIX_SPACING_METERS = 75
 MAX_RECENT_FIX_COUNT = 12
@@ -38,9 +41,8 @@ MIN_FIRST_JOIN_METERS = 50
 FIRST_JOIN_SECONDS = 180
 # The same if that ends a trip on another route.
 MIN_ROUTE_CHANGE_METERS = 800
-MIN_ROUTELESS_TRIP_METERS = 200
 # A vehicle that leaves the waiting area has this long to appear on the route.
-WAITING_GRACE_SECONDS = 180
+WAITING_AREA_TIMEOUT_SECONDS = 180
 
 
 class EndedTrip(NamedTuple):
@@ -75,9 +77,9 @@ class Matcher:
         if previous_fix is None or fix.timestamp - previous_fix.timestamp >= PARKING_SECONDS:
             state.reporting_since = fix.timestamp
         ended_trip_count = len(self.ended_trips)
-        is_explained = previous_fix is not None and self._continue_trip(previous_fix, fix)
+        is_matched = previous_fix is not None and self._continue_trip(previous_fix, fix)
         state.last_fix = fix
-        if is_explained:
+        if is_matched:
             state.recent_fixes = [fix]
             return
         has_moved = self._record_recent_fix(fix)
@@ -95,6 +97,7 @@ class Matcher:
         if plan is None:
             is_completed, ended_at = True, trip.progress_at
         elif is_nearly_complete(trip, plan.line):
+            finish_final_approach(trip, plan.line)
             is_completed, ended_at = True, trip.matched_fix.timestamp
         else:
             is_completed, ended_at = False, (last_fix or trip.matched_fix).timestamp
@@ -102,9 +105,9 @@ class Matcher:
 
     def expire_trip(self) -> None:
         """Abandon the current trip because no fix arrived, but let buffered fixes continue it later."""
-        trip = self.state.trip
+        trip, plan = self.state.trip, self.plan
         self.abandon_trip()
-        if trip is not None and trip.has_departed:
+        if trip and trip.has_departed and (plan is None or trip.next_stop_index < len(plan.line.stops)):
             trip.is_expired = True
             self.state.trip = trip
 
@@ -118,15 +121,19 @@ class Matcher:
             return False
         trip.is_expired = False
         if plan is None:
-            self._continue_routeless_trip(trip, previous_fix, fix)
+            if not advance_routeless_trip(trip, previous_fix, fix):
+                self.abandon_trip()
+                self.state.recent_fixes = []
             return False
         if fix.timestamp > compute_deadline(trip, plan, previous_fix):
             self.abandon_trip()
+            # The next trip must not overlap this one.
+            del self.state.recent_fixes[:-1]
             return False
         if not trip.has_departed:
             if measure_meters(fix, plan.line.stops[0]) <= WAITING_RADIUS_METERS:
                 trip.matched_fix = fix
-            elif previous_fix.timestamp - trip.matched_fix.timestamp > WAITING_GRACE_SECONDS:
+            elif previous_fix.timestamp - trip.matched_fix.timestamp > WAITING_AREA_TIMEOUT_SECONDS:
                 self.abandon_trip()
             return False
 
@@ -141,16 +148,7 @@ class Matcher:
             last_stop, arrival_time = plan.line.stops[-1], trip.arrival_times[-1] or fix.timestamp
             self.state.recent_fixes = [fix._replace(timestamp=arrival_time, lat=last_stop.lat, lng=last_stop.lng)]
             return False
-        return trip.matched_fix == fix
-
-    def _continue_routeless_trip(self, trip: TrackedTrip, previous_fix: Fix, fix: Fix) -> None:
-        has_moved = measure_meters(trip.matched_fix, fix) > PARKING_RADIUS_METERS
-        is_parked = not has_moved and fix.timestamp - trip.progress_at >= PARKING_SECONDS
-        if is_parked or fix.timestamp > compute_deadline(trip, None, previous_fix):
-            self.abandon_trip()
-            self.state.recent_fixes = []
-        elif has_moved or (is_moving(previous_fix) and not is_moving(fix) and is_moving(trip.matched_fix)):
-            trip.matched_fix, trip.progress_at = fix, fix.timestamp
+        return trip.matched_fix == fix and (plan.line.is_real or not is_stalled(trip, fix))
 
     def _record_recent_fix(self, fix: Fix) -> bool:
         """Return whether fix is far enough from the last recent fix to be appended."""
@@ -166,26 +164,28 @@ class Matcher:
 
     def _search_for_trip(self, fix: Fix) -> None:
         trip, plan = self.state.trip, self.plan
-        if not self.context.catalog.get_route_ids(self.context.vehicle_id, fix.timestamp):
+        has_routes = bool(self.context.catalog.get_route_ids(self.context.vehicle_id, fix.timestamp))
+        start = self._find_start(fix) if has_routes else None
+        if start is None:
             if trip is None:
-                self._start_routeless_trip(fix)
-            else:
+                self.state.trip = create_routeless_trip(self.context, self.state.recent_fixes, fix)
+            elif not has_routes:
                 self.state.recent_fixes = [fix]
-            return
-        is_under_way = trip is not None and plan is not None and trip.has_departed
+        elif trip is None or plan is None or not trip.has_departed:
+            self._start_trip(start)
+        elif not trip.is_awaiting_vehicle:
+            self._switch_route(trip, plan, start)
+
+    def _find_start(self, fix: Fix) -> Start | None:
+        trip = self.state.trip
+        is_under_way = trip is not None and trip.route_id is not None and trip.has_departed
         is_first_join = not is_under_way and fix.timestamp - self.state.reporting_since <= FIRST_JOIN_SECONDS
-        start = find_start(
+        return find_start(
             replace(self.context, find_claims=self._find_claims),
             self.state,
             fixes=[*self.state.recent_fixes[:-1], fix],
             min_join_meters=MIN_FIRST_JOIN_METERS if is_first_join else MIN_JOIN_METERS,
         )
-        if start is None:
-            return
-        if trip is None or plan is None or not trip.has_departed:
-            self._start_trip(start)
-        elif not trip.is_awaiting_vehicle:
-            self._change_course(trip, plan, start)
 
     def _find_claims(self, run_key: RunKey) -> list[RunClaim]:
         """Return the claims of trips other than the current one, including those that ended since the last save."""
@@ -197,16 +197,23 @@ class Matcher:
             if item.is_completed and item.plan and item.plan.run_key == run_key
         ]
 
-    def _change_course(self, trip: TrackedTrip, plan: TripPlan, start: Start) -> None:
-        """Handle a vehicle that has left its trip's route, and whose recent fixes start explains."""
+    def _switch_route(self, trip: TrackedTrip, plan: TripPlan, start: Start) -> None:
+        """Handle a vehicle that has left its trip's route, and whose recent fixes match start."""
         path = start.path
-        is_restart = path.is_from_first_stop and start.plan.run_key == plan.run_key
-        if is_restart and is_false_start(trip, plan, path.fixes[0].timestamp):
+        is_same_run = start.plan.route.id == plan.route.id and start.plan.run_key == plan.run_key
+        if is_same_run and path.is_from_first_stop and is_deadhead(trip, plan, path.fixes[0].timestamp):
             trip.has_departed = False
             self._end_trip(trip, is_completed=False, ended_at=path.fixes[0].timestamp)
             self._start_trip(start)
         elif is_continuation(trip, plan, start):
             continue_on_path(trip, plan, start)
+        elif is_same_run and not path.is_from_first_stop:
+            # The vehicle has gone back for a stop, and its riders are still on this trip.
+            return
+        elif not is_same_run and path.is_departure_after_wait and is_stalled(trip, path.fixes[-1]):
+            # The driver left out the last stops. Riders who have boarded since then belong to the new trip.
+            self.abandon_trip(latest_end=max(trip.progress_at, get_latest_arrival_time(trip)))
+            self._start_trip(start)
         elif is_nearly_complete(trip, plan.line) or path.end_meters - path.start_meters >= MIN_ROUTE_CHANGE_METERS:
             self._start_trip(start)
 
@@ -215,15 +222,10 @@ class Matcher:
         if current_trip is not None and not current_trip.has_departed:
             if not trip.has_departed and trip.run_id == current_trip.run_id:
                 return
-            trip.id, trip.version = current_trip.id, current_trip.version
+            replace_waiting_trip(current_trip, trip)
         else:
             self.abandon_trip(latest_end=trip.started_at)
         self.state.trip = trip
-
-    def _start_routeless_trip(self, fix: Fix) -> None:
-        fixes = [item for item in self.state.recent_fixes if fix.timestamp - item.timestamp < PARKING_SECONDS]
-        if fixes and measure_meters(fixes[0], fix) >= MIN_ROUTELESS_TRIP_METERS:
-            self.state.trip = TrackedTrip(started_at=fixes[0].timestamp, matched_fix=fix, progress_at=fix.timestamp)
 
     def _end_trip(self, trip: TrackedTrip, *, is_completed: bool, ended_at: float) -> None:
         self.ended_trips.append(EndedTrip(trip, self.plan, is_completed, max(ended_at, trip.started_at)))

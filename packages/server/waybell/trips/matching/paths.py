@@ -6,12 +6,11 @@ from typing import NamedTuple
 from waybell.fleet.movement import Fix
 from waybell.trips.matching.following import (
     MATCH_RADIUS_METERS,
-    STOP_RADIUS_METERS,
     compute_heading_error_deg,
     compute_reach_meters,
-    is_moving,
 )
-from waybell.trips.matching.line import Projection, RouteLine, measure_meters
+from waybell.trips.matching.line import Projection, RouteLine, is_moving, measure_meters
+from waybell.trips.matching.stop_times import STOP_RADIUS_METERS
 
 # Terminals and school yards have waiting areas about this far from the stop.
 WAITING_RADIUS_METERS = 150
@@ -42,6 +41,10 @@ class Path(NamedTuple):
     def is_waiting(self) -> bool:
         return len(self.fixes) == 1
 
+    @property
+    def is_departure_after_wait(self) -> bool:
+        return self.is_from_first_stop and self.is_confirmed and not self.is_waiting and not is_moving(self.fixes[0])
+
 
 def find_paths(line: RouteLine, fixes: Sequence[Fix], min_join_meters: float) -> Iterator[Path]:
     """Yield the paths that end at the last of fixes. One that begins in mid-route is at least min_join_meters long."""
@@ -64,8 +67,12 @@ def find_paths(line: RouteLine, fixes: Sequence[Fix], min_join_meters: float) ->
             continue
         path = _trace_path_back(line, fixes, projection)
         is_long_enough = path.end_meters - path.start_meters >= min_join_meters
-        if is_long_enough and path.start_meters < line.stop_distances[-1] - MIN_REMAINING_METERS:
-            yield path
+        if not is_long_enough or path.start_meters >= line.stop_distances[-1] - MIN_REMAINING_METERS:
+            continue
+        if departure_fixes and not line.is_real:
+            # The road to the second stop can run along any later part of a line that only joins the stops.
+            path = Path(departure_fixes, 0, 0, path.offset_meters, is_from_first_stop=True)
+        yield path
 
 
 def _find_departure_fixes(line: RouteLine, fixes: Sequence[Fix]) -> Sequence[Fix]:

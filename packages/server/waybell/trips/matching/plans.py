@@ -9,6 +9,7 @@ from uuid import UUID
 from zlib import crc32
 
 from waybell.fleet.calendar import Timetable
+from waybell.fleet.movement import Fix
 from waybell.fleet.plans import RoutePlan, RunOccurrence, StopPlan
 from waybell.trips.matching.line import RouteLine
 from waybell.trips.matching.state import TrackedTrip
@@ -19,6 +20,9 @@ MAX_LAG_SECONDS = 90 * 60
 # The candidate plans of a route are cached for periods of this length.
 PERIOD_SECONDS = 15 * 60
 MAX_CACHE_SIZE = 50_000
+# A vehicle that is this near to one of its routes, or to one of its runs in time, is driving to or from a run.
+DEADHEAD_METERS = 1000
+DEADHEAD_SECONDS = 45 * 60
 
 RunKey = tuple[UUID, date]
 
@@ -81,11 +85,13 @@ class PlanCatalog:
         """
         route_ids = self.get_route_ids(vehicle_id, timestamp)
         today = self.timetable.get_service_date(datetime.fromtimestamp(timestamp, UTC))
-        is_day_off = self._get_operating_route_ids(today).isdisjoint(route_ids)
+        is_non_service_day = self._get_operating_route_ids(today).isdisjoint(route_ids)
         plans = []
         for route_id in route_ids:
             plans += self.find_scheduled_plans(route_id, int(timestamp // PERIOD_SECONDS))
-            if (is_day_off or not self.timetable.routes[route_id].run_count) and (plan := self.get_plan(route_id)):
+            if (is_non_service_day or not self.timetable.routes[route_id].run_count) and (
+                plan := self.get_plan(route_id)
+            ):
                 plans.append(plan)
         return plans
 
@@ -103,6 +109,19 @@ class PlanCatalog:
                 and (plan := self.get_plan(route_id, occurrence.run.id, occurrence.service_date))
             ]
         return plans
+
+    def is_away_from_routes(self, vehicle_id: UUID, fix: Fix) -> bool:
+        """Return whether the vehicle is far from each of its routes, and no run that it can take is due."""
+        route_ids = self.get_route_ids(vehicle_id, fix.timestamp)
+        plans = (plan for route_id in route_ids if (plan := self.get_plan(route_id)))
+        if any(plan.line.measure_offset_meters(fix) <= DEADHEAD_METERS for plan in plans):
+            return False
+        start, end = (datetime.fromtimestamp(fix.timestamp + sign * DEADHEAD_SECONDS, UTC) for sign in (-1, 1))
+        return not any(
+            not occurrence.is_cancelled and occurrence.vehicle_id in (None, vehicle_id)
+            for route_id in route_ids
+            for occurrence in self.timetable.find_occurrences(start, end, route_id=route_id)
+        )
 
     def _get_operating_route_ids(self, day: date) -> set[UUID]:
         if day not in self._operating_route_ids:

@@ -83,6 +83,7 @@ def _relocate_trip(trip: TrackedTrip, previous_stops: Sequence[StopPlan], plan: 
         trip.arrival_times = [*arrival_times, *[None] * skipped_count]
     trip.progress_meters = trip.checkpoint_meters = distance_meters
     trip.unconfirmed_arrivals.clear()
+    trip.possible_arrivals.clear()
 
 
 def is_plan_outdated(trip: TrackedTrip, plan: TripPlan | None) -> bool:

@@ -39,8 +39,8 @@ class RunClaim(NamedTuple):
     trip_id: UUID
     vehicle_id: UUID | None
     has_departed: bool
-    # True if the trip is complete and began at the first stop. One that joined later can have been an empty drive.
-    is_completed: bool
+    is_completed: bool = False
+    is_from_first_stop: bool = False
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,7 +58,7 @@ class Start(NamedTuple):
 def find_start(
     context: VehicleContext, state: MatcherState, fixes: Sequence[Fix], min_join_meters: float
 ) -> Start | None:
-    """Return the cheapest explanation of fixes, of which the last is the current one.
+    """Return the start with the lowest cost for fixes, of which the last is the current one.
 
     min_join_meters is the distance that the vehicle must have followed a route to join it after the first stop.
     """
@@ -106,7 +106,9 @@ def _keep_run_order(vehicle_id: UUID, starts: Sequence[Start], reporting_since: 
 
 
 def create_completed_claim(vehicle_id: UUID, trip: TrackedTrip) -> RunClaim:
-    return RunClaim(trip.id, vehicle_id, has_departed=True, is_completed=trip.arrival_times[0] is not None)
+    return RunClaim(
+        trip.id, vehicle_id, has_departed=True, is_completed=True, is_from_first_stop=trip.arrival_times[0] is not None
+    )
 
 
 def _interpolate_planned_time(plan: TripPlan, distance_meters: float) -> float:
@@ -148,7 +150,12 @@ def _apply_claims(context: VehicleContext, start: Start, cost: float) -> tuple[f
     if plan.run_key is None or plan.occurrence is None:
         return cost, start
     claims = context.find_claims(plan.run_key)
-    completing_vehicle_ids = {claim.vehicle_id for claim in claims if claim.is_completed}
+    # A trip that joined in mid-route can have been the empty drive to the first stop.
+    completing_vehicle_ids = {
+        claim.vehicle_id
+        for claim in claims
+        if claim.is_completed and (claim.is_from_first_stop or not path.is_from_first_stop)
+    }
     if not claims or (plan.occurrence.vehicle_id == context.vehicle_id and not completing_vehicle_ids):
         return cost, start
     if path.is_waiting or context.vehicle_id in completing_vehicle_ids or plan.occurrence.vehicle_id is not None:

@@ -1,7 +1,7 @@
 """What the matcher keeps between a vehicle's fixes. Times are Unix seconds.
 
 Each position rewrites the state, so it is stored compactly, as JSON arrays of the field values in order.
-Add a new field after the others, with a default value.
+Add a new field after the others, with a default value. For any other change, increment FORMAT_VERSION.
 """
 
 from dataclasses import dataclass, field, fields
@@ -14,6 +14,8 @@ from uuid import UUID, uuid4
 import orjson
 
 from waybell.fleet.movement import Fix
+
+FORMAT_VERSION = 1
 
 
 @dataclass(slots=True)
@@ -52,6 +54,9 @@ class TrackedTrip:
     eta_next_stop: int | None = None
     delay_seconds: int | None = None
 
+    # Without a real line: like unconfirmed_arrivals, for stops that the vehicle can have visited unobserved.
+    possible_arrivals: list[tuple[int, int]] = field(default_factory=list)
+
     @property
     def next_stop_index(self) -> int:
         return len(self.arrival_times)
@@ -62,11 +67,14 @@ class MatcherState:
     last_fix: Fix | None = None
     # The time of the first fix after the latest gap in reporting.
     reporting_since: float = 0
-    # The latest fixes that no route explains, thinned by distance. A trip's start is searched for in them.
+    # The latest fixes that match no trip, thinned by distance. A trip's start is searched for in them.
     recent_fixes: list[Fix] = field(default_factory=list)
     trip: TrackedTrip | None = None
     # The time of the earliest late fix that the vehicle's trips do not yet reflect.
     unmatched_since: float | None = None
+
+    def get_trip(self, trip_id: UUID) -> TrackedTrip | None:
+        return self.trip if self.trip and self.trip.id == trip_id else None
 
 
 _get_state_values = attrgetter(*(item.name for item in fields(MatcherState)))
@@ -75,19 +83,25 @@ _parse_uuid = lru_cache(maxsize=100_000)(UUID)
 
 
 def encode_state(state: MatcherState) -> str:
-    values = _get_state_values(state)
+    values = (FORMAT_VERSION, *_get_state_values(state))
     return orjson.dumps(values, default=_convert_to_tuple, option=orjson.OPT_PASSTHROUGH_DATACLASS).decode()
 
 
-def decode_state(data: str) -> MatcherState:
-    last_fix, reporting_since, recent_fixes, trip, *other_values = orjson.loads(data)
-    return MatcherState(
-        last_fix and Fix(*last_fix),
-        reporting_since,
-        [Fix(*values) for values in recent_fixes],
-        trip and _decode_trip(trip),
-        *other_values,
-    )
+def decode_state(data: str) -> MatcherState | None:
+    """Return None if data is corrupt or has another format. The state is then rebuilt from the stored positions."""
+    try:
+        version, last_fix, reporting_since, recent_fixes, trip, *other_values = orjson.loads(data)
+        if version != FORMAT_VERSION:
+            return None
+        return MatcherState(
+            last_fix and Fix(*last_fix),
+            reporting_since,
+            [Fix(*values) for values in recent_fixes],
+            trip and _decode_trip(trip),
+            *other_values,
+        )
+    except (ValueError, TypeError, AttributeError):
+        return None
 
 
 def _convert_to_tuple(value: TrackedTrip | Fix) -> tuple[object, ...]:

@@ -1,18 +1,9 @@
-import logging
-
 import pytest
 
 from waybell.accounts.tests.factories import OrganizationFactory
 from waybell.fleet.tests.factories import VehicleFactory
-from waybell.trips.tests.scenarios import ZONE, create_route, create_run
-
-
-@pytest.fixture(autouse=True)
-def fail_on_logged_error(caplog):
-    """The pipeline logs an exception of the trip logic instead of raising it."""
-    yield
-    errors = [record for record in caplog.get_records("call") if record.levelno >= logging.ERROR]
-    assert not errors, logging.Formatter().format(errors[0])
+from waybell.trips.tests.fixtures import fail_on_logged_error  # noqa: F401
+from waybell.trips.tests.scenarios import ZONE, Driver, create_route, create_run, get_time
 
 
 @pytest.fixture
@@ -34,3 +25,9 @@ def vehicle(organization, route):
 def run(route, vehicle):
     """The vehicle's daily run, from 08:00 with 100 s between stops."""
     return create_run(route, vehicle=vehicle)
+
+
+@pytest.fixture
+def driver(vehicle, run):
+    """The vehicle has left on time, and is between its second and third stop."""
+    return Driver(vehicle, get_time("08:00")).drive((1500, 0))

@@ -5,16 +5,20 @@ from itertools import pairwise
 from math import atan2, cos, degrees, dist, radians
 from zoneinfo import ZoneInfo
 
-from waybell.fleet.tests.factories import RouteFactory, ScheduledRunFactory, StopFactory
+from waybell.fleet.models import VehicleState
+from waybell.fleet.tests.factories import RouteFactory, ScheduledRunFactory, StopFactory, VehicleFactory
 from waybell.ingest.pipeline import process_positions
 from waybell.ingest.reports import PositionReport, Reading
 from waybell.trips.matching.line import METERS_PER_DEGREE
-from waybell.trips.models import Trip
+from waybell.trips.models import StopState, Trip
 
 ZONE = ZoneInfo("America/Denver")
 ORIGIN_LAT, ORIGIN_LNG = 40.7, -111.9
 # Five stops, 1 km apart from west to east. At the default speed, they are 100 s apart.
 STRAIGHT_STOPS = [(0, 0), (1000, 0), (2000, 0), (3000, 0), (4000, 0)]
+LOOP = [(0, 0), (1000, 0), (1000, 1000), (0, 1000), (0, 0)]
+OUT_AND_BACK = [(0, 0), (1000, 0), (2000, 0), (1000, 0), (0, 0)]
+VISITED, SKIPPED, PENDING = StopState.VISITED, StopState.SKIPPED, StopState.PENDING
 
 
 def get_time(clock, day="2027-01-11"):
@@ -91,6 +95,9 @@ class Driver:
         self._move(self.point, seconds)
         return self
 
+    def send_reading(self, reading):
+        post_readings(self.vehicle, [reading])
+
     def _move(self, end, seconds):
         start, east_meters, north_meters = self.point, end[0] - self.point[0], end[1] - self.point[1]
         speed_kmh, heading_deg = dist(start, end) / seconds * 3.6, degrees(atan2(east_meters, north_meters)) % 360
@@ -99,8 +106,24 @@ class Driver:
             lat, lng = convert_point((start[0] + fraction * east_meters, start[1] + fraction * north_meters))
             reading = Reading(self.next_report_time, lat, lng, speed_kmh, heading_deg)
             if self.is_online:
-                post_readings(self.vehicle, [reading])
+                self.send_reading(reading)
             else:
                 self.buffer.append(reading)
             self.next_report_time += self.interval_seconds
         self.point, self.timestamp = end, self.timestamp + seconds
+
+
+def create_driver(organization, stop_points, *, line=None, interval_seconds=10, segment_seconds=100):
+    """Return a driver who has waited at the first stop until the departure of the vehicle's run at 08:00."""
+    route = create_route(organization, stop_points, line)
+    vehicle = VehicleFactory(organization=organization, routes=[route])
+    create_run(route, vehicle=vehicle, segment_seconds=segment_seconds)
+    return Driver(vehicle, get_time("07:58"), stop_points[0], interval_seconds).wait(120)
+
+
+def get_seconds_since_departure(trip):
+    return [(event.actual_at - get_time("08:00")).total_seconds() for event in trip.get_stop_events()]
+
+
+def get_current_trip_id(vehicle):
+    return VehicleState.objects.get(vehicle=vehicle).current_trip_id

@@ -105,6 +105,31 @@ def test_separates_alighting_from_boarding_where_one_trip_ends_and_the_next_begi
     assert get_attachments() == [(first_trip, 4), (second_trip, 0)]
 
 
+def test_a_boarding_between_the_arrival_and_the_end_of_a_trip_joins_the_next_trip(organization, vehicle, run):
+    next_run = create_run(create_route(organization, [(4000, 0), (2000, 0), (0, 0)]), "08:12", vehicle=vehicle)
+    driver = Driver(vehicle, get_time("08:00"), interval_seconds=30).drive((3920, 0)).wait(60)
+
+    record_scan(vehicle, driver.now)
+    driver.wait(120)
+
+    assert Attendance.objects.get().trip.run == next_run
+
+
+@pytest.mark.parametrize("line", [None, []], ids=["real_line", "no_line"])
+def test_a_boarding_for_the_next_run_does_not_join_a_trip_whose_last_stops_were_left_out(organization, line):
+    vehicle = VehicleFactory(organization=organization)
+    create_run(create_route(organization, line=line), vehicle=vehicle)
+    next_route = create_route(organization, [(2000, 600), (2000, 1200), (2000, 2400)], line)
+    next_run = create_run(next_route, "08:10", vehicle=vehicle)
+    driver = Driver(vehicle, get_time("08:00"), interval_seconds=20).drive((2000, 0), (2000, 600)).wait(240)
+
+    record_scan(vehicle, driver.now)
+    driver.wait(100).drive((2000, 2400))
+
+    scan = Attendance.objects.get()
+    assert (scan.trip.run, scan.stop_index) == (next_run, 0)
+
+
 @pytest.mark.parametrize(("clock", "event"), [("08:09", BOARDED), ("11:00", ALIGHTED), ("06:00", BOARDED)])
 def test_keeps_a_scan_that_belongs_to_no_trip(vehicle, run, clock, event):
     Driver(vehicle, get_time("08:00")).drive((4000, 0))

@@ -101,6 +101,12 @@ def test_an_empty_drive_along_the_end_of_the_route_does_not_use_up_the_run(vehic
     assert (last_trip.run, get_stop_states(last_trip)) == (run, [StopState.VISITED] * 5)
 
 
+def test_does_not_join_a_run_in_mid_route_twice(vehicle, run):
+    Driver(vehicle, get_time("08:02"), (1500, 0), interval_seconds=30).drive((4000, 0), (2000, 0), (3000, 0))
+
+    assert len(get_trips(vehicle)) == 1
+
+
 def test_does_not_repeat_a_completed_run(vehicle, run):
     Driver(vehicle, get_time("08:00")).drive((4000, 0), (0, 0), (1500, 0))
 
