@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { openTab, signIn } from './support/app';
 import { CONSOLE_URL, CONSOLE_VIEWPORT, openSection, signInToConsole } from './support/console';
@@ -127,7 +127,8 @@ test('a stop added in the console appears in an open app', async ({ page, contex
   await expect(page.getByText('West Gate')).toBeVisible();
 });
 
-test("a route's stops are added and reordered", async ({ page }) => {
+/** Opens a route through Oak and Elm, adds an unsaved row for Pine, and returns the rows. */
+async function openRouteWithNewStop(page: Page): Promise<Locator> {
   const stops = ['Oak', 'Elm', 'Pine'].map((name, index) => ({
     name,
     lat: 40.7,
@@ -145,6 +146,22 @@ test("a route's stops are added and reordered", async ({ page }) => {
   await page.getByText('Add another Stop').click();
   await rows.nth(2).getByRole('combobox').click();
   await page.getByRole('option', { name: 'Pine' }).click();
+  return rows;
+}
+
+test("a route's new stop is moved with the arrow buttons", async ({ page }) => {
+  const rows = await openRouteWithNewStop(page);
+
+  await rows.nth(2).getByRole('button', { name: 'Move up' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('3 stops · Straight lines')).toBeVisible();
+  await expect(rows.getByRole('combobox')).toHaveText(['Oak', 'Pine', 'Elm']);
+});
+
+test("a route's saved stops are reordered by dragging", async ({ page }) => {
+  const rows = await openRouteWithNewStop(page);
+
   await rows.nth(1).getByText('drag_indicator').dragTo(rows.nth(0), { steps: 10 });
   await page.getByRole('button', { name: 'Save' }).click();
 

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from shapely import LineString, remove_repeated_points
+from shapely.geometry.base import BaseGeometry
 
 # Latitude and longitude, in degrees.
 Point = tuple[float, float]
@@ -34,5 +35,5 @@ def _split_at_reversals(points: Sequence[Point]) -> list[list[Point]]:
     return legs
 
 
-def _list_points(line: LineString) -> list[Point]:
+def _list_points(line: BaseGeometry) -> list[Point]:
     return [(point[0], point[1]) for point in line.coords]
