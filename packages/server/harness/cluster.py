@@ -22,7 +22,7 @@ from harness.processes import HOST, Service, build_affinity_setter, find_free_po
 
 SERVER_COUNT = 2
 COMMAND_TIMEOUT_SECONDS = 600
-# The options of docs/deployment.md.
+# Socket compression is off, as docs/deployment.md advises for a fleet of this size.
 UVICORN_OPTIONS = ("--ws-max-size", "8192", "--ws-per-message-deflate", "false", "--timeout-keep-alive", "75")
 # PostgreSQL refuses to run as root.
 POSTGRES_USER = "postgres" if os.geteuid() == 0 else None
