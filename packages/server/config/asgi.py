@@ -31,7 +31,7 @@ application = ProtocolTypeRouter(
     }
 )
 
-# A batch or a long list holds tens of thousands of objects at once. With a lower threshold it triggers collections,
-# which took a fifth of the CPU time of ingest. Freezing keeps the objects of start-up out of those that remain.
-gc.set_threshold(200_000)
+# With the default threshold of 700, collections took a fifth of the CPU time of ingest. With 200,000, their pauses
+# set the p95 of long lists. Freezing keeps the objects of start-up out of the collections that remain.
+gc.set_threshold(50_000)
 gc.freeze()
